@@ -1,0 +1,3 @@
+import { childRoutes } from './routes.js';
+
+export const children = { routes: [childRoutes] };

@@ -1,0 +1,3 @@
+import { enrollmentRoutes } from './routes.js';
+
+export const enrollment = { routes: [enrollmentRoutes] };

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { totalCents } from '#rules/price';
+import { statusAt } from '#rules/statuses';
+import { inTransaction } from '../../platform/context.js';
+import { found, invalid, refused } from '../../platform/errors.js';
+import { GATEWAY_TIMEOUT_MS } from '../../platform/gateway/index.js';
+import { lockParent } from '../accounts/parentLock.js';
+import { presentBooking } from '../bookings/present.js';
+import { findBooking, findCheckout, updateBooking } from '../bookings/queries.js';
+import { getOwnBooking } from '../bookings/service.js';
+import { findMethods, findPayment, insertPayment, updatePayment } from './queries.js';
+import { reconcile } from './reconciling.js';
+import { settle } from './settling.js';
+
+const UNNAMED_CARD = { brand: 'Card', last4: '' };
+
+async function cardFor({ db }, parent_id, { payment_token, payment_method_id, card, save }) {
+  if (Boolean(payment_token) === Boolean(payment_method_id)) {
+    throw invalid({ payment_token: 'Give either a payment_token or a payment_method_id.' });
+  }
+  if (payment_token) {
+    const { brand, last4 } = card ?? UNNAMED_CARD;
+    return { token: payment_token, brand, last4, save };
+  }
+  const [method] = await findMethods(db, { parent_id, id: payment_method_id });
+  return found(method, 'saved card');
+}
+
+function unpayable(booking) {
+  if (booking.paid_at === null) return refused('hold_expired');
+  if (booking.confirmed_at !== null) return refused('hold_expired', 'This booking was cancelled.');
+  return refused(
+    'hold_expired',
+    'The spot was gone when your payment came through, so it is refunded in full.',
+  );
+}
+
+/** Stores an attempt and its reference, or gives null if one is running or has succeeded. */
+const beginAttempt = (ctx, known, card, expectedCents) =>
+  inTransaction(ctx, async ({ db, clock }) => {
+    const { parent_id, center_id, checkout_id } = known;
+    const [, [center], checkout] = await Promise.all([
+      lockParent(db, parent_id),
+      db.lock('centers', [center_id]),
+      findCheckout(db, checkout_id),
+    ]);
+    const now = clock.now();
+    const booking = checkout.find(({ id }) => id === known.id);
+    if (booking.payment_status === 'pending' || booking.paid_at !== null) return null;
+
+    const held = checkout.filter((sibling) => statusAt(sibling, now) === 'pending_payment');
+    if (!held.includes(booking)) throw unpayable(booking);
+    found(center.verified, 'center');
+    if (held.some((sibling) => !sibling.enrolled)) throw refused('enrollment_required');
+    const price_cents = totalCents(held);
+    if ((expectedCents ?? price_cents) !== price_cents) {
+      throw refused('price_changed', 'The total has changed. Check it and pay again.', {
+        price_cents,
+      });
+    }
+
+    const payment = {
+      ref: `pay_${randomUUID().replaceAll('-', '')}`,
+      checkout_id,
+      parent_id,
+      center_id,
+      status: 'pending',
+      brand: card.brand,
+      last4: card.last4,
+      token_to_save: card.save ? card.token : null,
+      answer_due_at: now + GATEWAY_TIMEOUT_MS,
+      created_at: now,
+    };
+    await Promise.all([
+      insertPayment(db, payment),
+      ...held.map(({ id }) => updateBooking(db, id, { payment_ref: payment.ref })),
+    ]);
+    return {
+      payment,
+      lines: held.map((line) => ({ booking_id: line.id, price_cents: line.price_cents })),
+    };
+  });
+
+async function charge(ctx, { payment, lines }, token, currency) {
+  const { ref } = payment;
+  let outcome;
+  try {
+    outcome = await ctx.gateway.charge({ ref, token, currency, lines });
+  } catch (err) {
+    ctx.log.warn({ err, payment_ref: ref }, 'no answer from the gateway');
+    await updatePayment(ctx.db, ref, { answer_due_at: ctx.clock.now() });
+    return;
+  }
+  if (outcome.status !== 'pending') await settle(ctx, payment, outcome);
+}
+
+async function reconcileEarlierAttempt(ctx, bookingId) {
+  const { payment_ref, payment_status } = await findBooking(ctx.db, bookingId);
+  if (payment_status === 'pending') await reconcile(ctx, await findPayment(ctx.db, payment_ref));
+}
+
+const ANSWERS = { approved: 'paid', declined: 'declined', pending: 'pending' };
+
+/** Pays for a booking, and in the same charge for the siblings that are held with it. */
+export async function pay(ctx, parentId, bookingId, request) {
+  const known = await getOwnBooking(ctx, parentId, bookingId);
+  const card = await cardFor(ctx, parentId, request);
+  const attempt = await beginAttempt(ctx, known, card, request.expected_price_cents);
+  if (attempt) await charge(ctx, attempt, card.token, known.currency);
+  else await reconcileEarlierAttempt(ctx, bookingId);
+
+  const booking = await findBooking(ctx.db, bookingId);
+  if (booking.paid_at !== null && booking.status === 'cancelled') throw unpayable(booking);
+  return {
+    status: ANSWERS[booking.payment_status],
+    reason: booking.payment_reason,
+    booking: presentBooking(booking, ctx.clock.now()),
+  };
+}

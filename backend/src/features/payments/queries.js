@@ -1,0 +1,35 @@
+import { table } from '../../platform/database/index.js';
+
+export const insertPayment = (db, payment) => db.run(table('payments').insert(payment));
+
+export const findPayment = (db, ref) => db.get('SELECT * FROM payments WHERE ref = :ref', { ref });
+
+export const updatePayment = (db, ref, changes) =>
+  db.run(table('payments').where({ ref }).update(changes));
+
+export const findPendingPayments = (db, matching = {}) =>
+  db.all(table('payments').whereRaw("status = 'pending'").where(matching).orderBy('created_at'));
+
+export const findRefundsDue = (db, now, limit) =>
+  db.all(`SELECT * FROM bookings WHERE refund_due_at <= :now ORDER BY refund_due_at LIMIT :limit`, {
+    now,
+    limit,
+  });
+
+/** Sets the next try of a refund, or null once it is made. Resolves to whether it was still owed. */
+export const rescheduleRefund = (db, id, refund_due_at) =>
+  db.run(table('bookings').where({ id }).whereNotNull('refund_due_at').update({ refund_due_at }));
+
+export const findMethods = (db, matching) =>
+  db.all(table('payment_methods').where(matching).orderBy('created_at', 'desc'));
+
+export const upsertMethod = (db, method) =>
+  db.run(
+    table('payment_methods')
+      .insert(method)
+      .onConflict(['parent_id', 'token', 'brand', 'last4'])
+      .merge(['created_at']),
+  );
+
+export const deleteMethod = (db, parent_id, id) =>
+  db.run(table('payment_methods').where({ parent_id, id }).delete());

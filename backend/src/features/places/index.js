@@ -1,0 +1,3 @@
+import { placeRoutes } from './routes.js';
+
+export const places = { routes: [placeRoutes] };

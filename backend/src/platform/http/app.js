@@ -1,0 +1,85 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { LogController } from 'fastify';
+import manifest from '../../../../package.json' with { type: 'json' };
+import { notFound } from '../errors.js';
+import { errorHandler } from './errorHandling.js';
+import { createValidatorCompiler } from './validation.js';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+const originOf = (url) => (url ? [new URL(url).origin.replace('{s}', '*')] : []);
+
+const securityHeaders = ({ mapTileUrl, sentryDsn }) => ({
+  // Photos are shown by apps on other origins.
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  contentSecurityPolicy: {
+    directives: {
+      'script-src': ["'self'", "'wasm-unsafe-eval'"],
+      'img-src': ["'self'", 'data:', 'blob:', ...originOf(mapTileUrl)],
+      'connect-src': ["'self'", 'data:', 'blob:', ...originOf(sentryDsn)],
+      // TLS is the proxy's job, and a phone on the same network reaches the demo without it.
+      'upgrade-insecure-requests': null,
+    },
+  },
+});
+
+// The route's pattern is logged, never the URL, which can hold a signature or a home address.
+function logRequest(request, reply, done) {
+  const { method, routeOptions } = request;
+  const ms = Math.round(reply.elapsedTime);
+  request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
+  done();
+}
+
+/** Fastify with everything that does not depend on a feature. */
+export async function createHttpApp(ctx) {
+  const { config, clock, log } = ctx;
+  const app = Fastify({
+    loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustProxy,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
+    frameworkErrors: errorHandler(ctx),
+  });
+
+  app.setValidatorCompiler(createValidatorCompiler());
+  app.setErrorHandler(errorHandler(ctx));
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+
+  // Many clients name JSON on every POST, also on one that takes no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+
+  app.addHook('onRequest', (request, reply, done) => {
+    // The app counts deadlines down by this clock, not by the phone's.
+    reply.headers({ 'cache-control': 'no-store', 'x-server-time': clock.now() });
+    done();
+  });
+  app.addHook('onResponse', logRequest);
+
+  await app.register(helmet, securityHeaders(config));
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-server-time'],
+    maxAge: 7200,
+  });
+  if (config.rateLimit) await app.register(rateLimit, { global: false, hook: 'preHandler' });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Drop Childcare Booking', version: manifest.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+  });
+  return app;
+}

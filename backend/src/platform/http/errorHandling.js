@@ -1,0 +1,29 @@
+import { UserError } from '../errors.js';
+
+const RETRY_AFTER_SECONDS = 2;
+
+const CLIENT_ERROR_CODES = { 413: 'too_large', 415: 'unsupported_type', 429: 'too_many_attempts' };
+
+function toUserError(error, db) {
+  if (error instanceof UserError) return error;
+  const { statusCode, message } = error;
+  if (statusCode >= 400 && statusCode < 500) {
+    return new UserError(statusCode, CLIENT_ERROR_CODES[statusCode] ?? 'invalid_input', message);
+  }
+  if (error.code === 'ENOSPC' || db.engine.isOutage(error)) {
+    return new UserError(
+      503,
+      'unavailable',
+      'The service is busy right now. Try again in a moment.',
+    );
+  }
+  return new UserError(500, 'internal', 'Something went wrong on our side. Try again.');
+}
+
+/** The one place where a thrown error becomes `{error: {code, message, fields}}`. */
+export const errorHandler = (ctx) => (error, request, reply) => {
+  const { status, code, message, fields, details } = toUserError(error, ctx.db);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  reply.code(status).send({ error: { code, message, fields, ...details } });
+};
