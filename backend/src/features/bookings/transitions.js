@@ -3,6 +3,7 @@ import { lapsesAt, statusAt } from '#rules/statuses';
 import { inTransaction } from '../../platform/context.js';
 import { audiences } from '../../platform/realtime/audiences.js';
 import { announceSpots } from '../centers/spotEvents.js';
+import { noticeBookingMove } from '../notifications/bookingNotices.js';
 import { findBooking, findLapsed, updateBooking } from './queries.js';
 
 const LAPSES_PER_RUN = 500;
@@ -19,7 +20,10 @@ export function announceBooking({ db, realtime }, booking) {
 export async function moveBooking(tx, booking, status, changes = {}) {
   const moved = { ...booking, ...changes, status };
   moved.lapses_at = lapsesAt(moved);
-  await updateBooking(tx.db, booking.id, { ...changes, status, lapses_at: moved.lapses_at });
+  await Promise.all([
+    updateBooking(tx.db, booking.id, { ...changes, status, lapses_at: moved.lapses_at }),
+    noticeBookingMove(tx, booking, moved),
+  ]);
   announceBooking(tx, moved);
   announceSpots(tx, booking.center_id);
   return moved;

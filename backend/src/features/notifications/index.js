@@ -1,1 +1,7 @@
-export const notifications = { routes: [] };
+import { sendDueNotices } from './notify.js';
+import { notificationRoutes } from './routes.js';
+
+export const notifications = {
+  routes: [notificationRoutes],
+  jobs: [{ run: sendDueNotices, everyMs: 1000 }],
+};
