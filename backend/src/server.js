@@ -1,5 +1,7 @@
-import { guardRoutes, guardSockets } from './features/accounts/guards.js';
+import { guardRoutes } from './features/accounts/guards.js';
+import { closeSocketsWithoutSession, guardSockets } from './features/accounts/socketGuard.js';
 import { features } from './features/index.js';
+import { prepareToDrain } from './platform/draining.js';
 import { requireGatewayChoice } from './platform/gateway/index.js';
 import { createHttpApp } from './platform/http/app.js';
 import { serviceRoutes } from './platform/http/serviceRoutes.js';
@@ -11,6 +13,7 @@ import { openSockets } from './platform/realtime/sockets.js';
 export const JOBS = [
   ...features.flatMap((feature) => feature.jobs ?? []),
   { run: sendOutbox, everyMs: 250 },
+  { run: closeSocketsWithoutSession, everyMs: 15_000 },
 ];
 
 /** Serves HTTP and sockets on a context until `close`, which finishes the requests in flight. */
@@ -22,11 +25,15 @@ export async function startServer(ctx, { jobs = JOBS } = {}) {
   for (const addRoutes of features.flatMap((feature) => feature.routes)) await addRoutes(app, ctx);
   await serveWebApp(app, ctx.config);
 
-  const sockets = openSockets(app.server, ctx);
+  const sockets = await openSockets(app.server, ctx);
   ctx.realtime = sockets.realtime;
   guardSockets(sockets.io, ctx);
   for (const { onSocket } of features) if (onSocket) sockets.io.on('connection', onSocket);
-  app.addHook('preClose', async () => sockets.dropClients());
+  const drain = prepareToDrain(app.server);
+  app.addHook('preClose', async () => {
+    sockets.dropClients();
+    drain();
+  });
 
   const url = await app
     .listen({ port: ctx.config.port, host: ctx.config.host })

@@ -10,7 +10,11 @@ export function startJobs(ctx, jobs) {
 
   async function repeat({ run, everyMs }) {
     while (!signal.aborted) {
-      await run(ctx).catch((err) => ctx.log.error({ err, job: run.name }, 'job failed'));
+      try {
+        await run(ctx);
+      } catch (err) {
+        ctx.log.error({ err, job: run.name }, 'job failed');
+      }
       await sleep(everyMs, null, { signal }).catch(() => {});
     }
   }

@@ -1,31 +1,31 @@
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createPool } from '../database/postgres.js';
+import { openRelay } from './relay.js';
 
 const NUDGE_DELAY_MS = 150;
 const MAX_PACKET_BYTES = 4096;
 
-function shareAcrossProcesses(io, { config, log }) {
-  const pool = createPool(config.databaseUrl, log, { max: 4 });
-  io.adapter(
-    createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'event not relayed') }),
-  );
-  return pool;
-}
-
 /** Starts Socket.IO on an HTTP server. `realtime` is the part that services use. */
-export function openSockets(httpServer, ctx) {
+export async function openSockets(httpServer, ctx) {
   const io = new Server(httpServer, {
     serveClient: false,
     cors: { origin: '*' },
     maxHttpBufferSize: MAX_PACKET_BYTES,
   });
-  const relayPool = ctx.config.databaseUrl && shareAcrossProcesses(io, ctx);
+
+  // An app whose transport closes comes back by itself, and then fetches what it shows afresh.
+  function makeAppsRefetch() {
+    for (const client of Object.values(io.engine.clients)) client.close(true);
+  }
+
+  const relay = ctx.config.databaseUrl && (await openRelay(ctx, makeAppsRefetch));
+  if (relay) io.adapter(relay.adapter);
   const nudges = new Map();
 
   function sendNudges(event) {
-    io.to([...nudges.get(event).rooms]).emit(event);
+    const { rooms, timer } = nudges.get(event);
+    clearTimeout(timer);
     nudges.delete(event);
+    io.to([...rooms]).emit(event);
   }
 
   const realtime = {
@@ -48,19 +48,22 @@ export function openSockets(httpServer, ctx) {
     disconnect(room) {
       io.in(room).disconnectSockets(true);
     },
+
+    /** The sockets of this process alone. */
+    localSockets: () => [...io.of('/').sockets.values()],
   };
 
   return {
     io,
     realtime,
-    /** Closes the transports, which apps answer by reconnecting, perhaps to another process. */
+    /** Closes the transports and admits no more. Apps reconnect, perhaps to another process. */
     dropClients() {
       io.engine.close();
     },
     async close() {
-      for (const { timer } of nudges.values()) clearTimeout(timer);
+      for (const event of nudges.keys()) sendNudges(event);
       await io.of('/').adapter.close();
-      if (relayPool) await relayPool.end();
+      if (relay) await relay.close();
     },
   };
 }
