@@ -1,1 +1,3 @@
-export const messages = { routes: [] };
+import { messageRoutes } from './routes.js';
+
+export const messages = { routes: [messageRoutes] };
