@@ -5,6 +5,8 @@ import { nameField, optionalText, phoneField, textField } from './fields.js';
 import { LIMITS } from './limits.js';
 
 const OLDEST_MONTHS = 25 * 12;
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+const NO_SUCH_DATE = 'That date does not exist. Check the month, day and year.';
 
 const person = object({
   name: nameField('Enter their name.'),
@@ -13,7 +15,7 @@ const person = object({
 });
 
 function birthDateProblem(date, today) {
-  if (!isCalendarDate(date)) return 'That date does not exist. Check the month, day and year.';
+  if (!isCalendarDate(date)) return NO_SUCH_DATE;
   if (date > today) return 'A birth date cannot be in the future.';
   return ageInMonths(date, today) > OLDEST_MONTHS ? 'That is too long ago. Check the year.' : null;
 }
@@ -25,6 +27,7 @@ export const childForm = object({
   name: nameField('Enter your child’s name.'),
   birth_date: string()
     .required('Enter the birth date.')
+    .max(DATE_LENGTH, NO_SUCH_DATE)
     .test('born', (date, { options, createError }) => {
       const message = date && birthDateProblem(date, options.context.today);
       return message ? createError({ message }) : true;

@@ -3,8 +3,10 @@ import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
 import { string, ValidationError } from 'yup';
 import { LIMITS } from './limits.js';
 
-// No keyboard types these, and PostgreSQL cannot store NUL.
-const CONTROL_CHARACTER = /[^\P{Cc}\t\n\r]/u;
+// No keyboard types these. PostgreSQL cannot store NUL, nor either engine half a surrogate pair.
+const CONTROL_CHARACTER = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+// Hangul's fillers count as letters but draw nothing.
+const VISIBLE_CHARACTER = /(?![\u115F\u1160\u3164\uFFA0])[\p{L}\p{N}]/u;
 
 export const textField = (maxLength) =>
   string()
@@ -22,8 +24,9 @@ export const optionalText = (maxLength) =>
 
 export const nameField = (missing) =>
   textField(LIMITS.nameLength)
+    .transform((name) => name?.replace(/[\t\n\r]+/g, ' '))
     .required(missing)
-    .matches(/[\p{L}\p{N}]/u, missing);
+    .matches(VISIBLE_CHARACTER, missing);
 
 export const emailField = () =>
   textField(LIMITS.emailLength)
@@ -36,15 +39,23 @@ export const emailField = () =>
 
 const PASSWORD_RULE = `Use ${LIMITS.passwordMin} to ${LIMITS.passwordMax} characters.`;
 
-export const newPasswordField = () =>
+// Counted as people count, with an emoji as one character.
+const passwordOf = (min, missing) =>
   string()
-    .required(PASSWORD_RULE)
-    .test('length', PASSWORD_RULE, (password = '') => {
-      const { length } = [...password];
-      return length >= LIMITS.passwordMin && length <= LIMITS.passwordMax;
+    .required(missing)
+    .test({
+      name: 'length',
+      message: PASSWORD_RULE,
+      params: { max: LIMITS.passwordMax },
+      test(password) {
+        const { length } = [...(password ?? '')];
+        return length === 0 || (length >= min && length <= LIMITS.passwordMax);
+      },
     });
 
-export const passwordField = () => string().required('Enter your password.');
+export const newPasswordField = () => passwordOf(LIMITS.passwordMin, PASSWORD_RULE);
+
+export const passwordField = () => passwordOf(1, 'Enter your password.');
 
 /** A number is only checked, never rewritten, so that its extension and spacing are kept. */
 export const phoneField = () =>

@@ -10,6 +10,7 @@ export const LIMITS = {
   pickupPersons: 10,
   children: 20,
   savedPlaces: 10,
+  savedCards: 20,
   liveHolds: 6,
   daysAhead: 90,
   searchLength: 200,
