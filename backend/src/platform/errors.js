@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '#rules/calendar';
 import { REFUSALS } from '#rules/refusals';
 
 /** An error whose message is written for the person who caused it. */
@@ -22,6 +23,17 @@ export const notFound = (thing) => new UserError(404, 'not_found', `That ${thing
 /** A refusal by a rule. */
 export const refused = (code, message = REFUSALS[code], details = undefined) =>
   new UserError(409, code, message, details);
+
+export const unavailable = (message = 'The service is busy right now. Try again in a moment.') =>
+  new UserError(503, 'unavailable', message);
+
+export function tooManyAttempts(waitMs) {
+  const minutes = Math.max(Math.ceil(waitMs / MINUTE_MS), 1);
+  const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
+  return new UserError(429, 'too_many_attempts', `Too many attempts. Try again in ${wait}.`, {
+    retry_after_seconds: Math.ceil(waitMs / 1000),
+  });
+}
 
 /** Passes a row through, or answers 404 for a missing one. */
 export function found(row, thing) {

@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { after, beforeEach } from 'node:test';
 import { io } from 'socket.io-client';
 import { readConfig } from '../../src/platform/config.js';
 import { openContext } from '../../src/platform/context.js';
@@ -105,6 +106,14 @@ export async function startWorld({ env, config, log, live = false } = {}) {
       await rm(dataDir, { recursive: true, force: true });
     },
   };
+}
+
+/** One world for a file's tests, each of which starts at WORLD_BEGINS with people of its own. */
+export async function sharedWorld(options) {
+  const world = await startWorld(options);
+  beforeEach(() => void world.clock.set(WORLD_BEGINS));
+  after(() => world.stop());
+  return world;
 }
 
 /** A world that stops when the test ends. */

@@ -8,34 +8,32 @@ import { endSessions } from './sessions.js';
 const profile = record({ id, role: text, full_name: text, email: text, center_id: orNull(id) });
 const session = record({ token: text, profile });
 
-// A family or a front desk shares one address, so one person's typos must not lock the rest out.
-const byAddressAndEmail = ({ ip, body }) => `${ip} ${body.email?.trim().toLowerCase()}`;
-
 export function accountRoutes(app, ctx) {
   app.post(
     '/auth/sign-up',
     {
-      config: { access: 'public', rateLimit: attempts(30, 10, byAddress) },
+      config: { access: 'public', rateLimit: attempts(60, 10, byAddress) },
       schema: {
         summary: 'Create an account',
         body: shapeOfForm(signUpForm),
         response: { 201: session },
       },
     },
-    async (request, reply) => reply.code(201).send(await signUp(ctx, request.body)),
+    async (request, reply) =>
+      reply.code(201).send(await signUp(ctx, request.body, byAddress(request))),
   );
 
   app.post(
     '/auth/sign-in',
     {
-      config: { access: 'public', rateLimit: attempts(10, 5, byAddressAndEmail) },
+      config: { access: 'public' },
       schema: {
         summary: 'Start a session',
         body: shapeOfForm(signInForm),
         response: { 200: session },
       },
     },
-    (request) => signIn(ctx, request.body),
+    (request) => signIn(ctx, request.body, byAddress(request)),
   );
 
   app.post(

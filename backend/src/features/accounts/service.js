@@ -3,6 +3,7 @@ import { passwordChangeForm, profileForm, signInForm, signUpForm } from '#rules/
 import { inTransaction } from '../../platform/context.js';
 import { invalid, refused, unauthorized } from '../../platform/errors.js';
 import { readForm } from '../../platform/forms.js';
+import { inviteFailures, rememberSignIn, signInFailures } from './guesses.js';
 import { redeemInvite } from './invites.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { findProfile, findProfileByEmail, insertProfile, updateProfile } from './queries.js';
@@ -10,8 +11,12 @@ import { endSessions, startSession } from './sessions.js';
 
 const EMAIL_TAKEN = 'That e-mail address already has an account. Sign in instead.';
 
-export async function signUp(ctx, input) {
-  const { email, password, full_name, invite_code } = readForm(signUpForm, input);
+async function admit(tx, profile, address) {
+  await rememberSignIn(tx, profile.email, address);
+  return { token: await startSession(tx, profile.id), profile };
+}
+
+async function createAccount(ctx, { email, password, full_name, invite_code }, address) {
   const password_hash = await hashPassword(password);
 
   return inTransaction(ctx, async (tx) => {
@@ -28,21 +33,41 @@ export async function signUp(ctx, input) {
     if (!(await insertProfile(tx.db, profile))) {
       throw refused('email_taken', EMAIL_TAKEN, { fields: { email: EMAIL_TAKEN } });
     }
-    return { token: await startSession(tx, profile.id), profile };
+    return admit(tx, profile, address);
   });
 }
 
-export async function signIn(ctx, input) {
+export async function signUp(ctx, input, address) {
+  const account = readForm(signUpForm, input);
+  const wrongCodes = inviteFailures(ctx, address);
+  if (account.invite_code) await wrongCodes.requireTriesLeft();
+  try {
+    return await createAccount(ctx, account, address);
+  } catch (error) {
+    if (error.fields?.invite_code) await wrongCodes.count();
+    throw error;
+  }
+}
+
+export async function signIn(ctx, input, address) {
   const { email, password } = readForm(signInForm, input);
   const wrong = () => unauthorized('The e-mail address or password is wrong.');
+  const guesses = await signInFailures(ctx, email, address);
+  await guesses.requireTriesLeft();
   const known = await findProfileByEmail(ctx.db, email);
-  if (!(await passwordMatches(known?.password_hash, password))) throw wrong();
+  const matches = await passwordMatches(known?.password_hash, password);
+  // Guesses sent all at once pass the first check together. Those past the limit learn nothing.
+  await guesses.requireTriesLeft();
+  if (!matches) {
+    await guesses.count();
+    throw wrong();
+  }
 
   return inTransaction(ctx, async (tx) => {
     // The password may have been changed, or the account closed, while it was being checked.
     const [profile] = await tx.db.lock('profiles', [known.id]);
     if (profile.password_hash !== known.password_hash) throw wrong();
-    return { token: await startSession(tx, profile.id), profile };
+    return admit(tx, profile, address);
   });
 }
 

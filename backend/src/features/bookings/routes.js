@@ -1,6 +1,16 @@
 import { LIMITS } from '#rules/limits';
 import { pagingQuery } from '../../platform/http/paging.js';
-import { id, idParam, line, listOf, oneOf, pageOf, record } from '../../platform/http/shapes.js';
+import {
+  halfHour,
+  id,
+  idParam,
+  line,
+  listOf,
+  oneOf,
+  orNull,
+  pageOf,
+  record,
+} from '../../platform/http/shapes.js';
 import { childIds, choiceFields } from '../centers/shapes.js';
 import { findAlternatives } from './alternatives.js';
 import { cancelByParent } from './cancelling.js';
@@ -21,6 +31,8 @@ const headers = record({ 'idempotency-key': line(200) });
 const holdFields = {
   center_id: id,
   ...choiceFields,
+  start_time: orNull(halfHour),
+  end_time: orNull(halfHour),
   expected_price_cents: expectedPrice,
   replaces: {
     ...listOf(id, { maxItems: LIMITS.liveHolds }),

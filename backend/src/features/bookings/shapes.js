@@ -77,4 +77,4 @@ const options = listOf(
 
 export const alternativesShape = record({ same_day: options, next_days: options, nearby: options });
 
-export const expectedPrice = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
+export const expectedPrice = orNull({ ...integer, minimum: 0, maximum: Number.MAX_SAFE_INTEGER });

@@ -2,29 +2,26 @@ import { randomUUID } from 'node:crypto';
 import { totalCents } from '#rules/price';
 import { statusAt } from '#rules/statuses';
 import { inTransaction } from '../../platform/context.js';
-import { found, invalid, refused } from '../../platform/errors.js';
+import { found, refused } from '../../platform/errors.js';
+import { failures } from '../../platform/failures.js';
 import { GATEWAY_TIMEOUT_MS } from '../../platform/gateway/index.js';
 import { lockParent } from '../accounts/parentLock.js';
+import { readBookingFacts } from '../bookings/holds.js';
 import { presentBooking } from '../bookings/present.js';
 import { findBooking, findCheckout, updateBooking } from '../bookings/queries.js';
 import { getOwnBooking } from '../bookings/service.js';
-import { findMethods, findPayment, insertPayment, updatePayment } from './queries.js';
+import { cardFor } from './cards.js';
+import { findPayment, insertPayment, updatePayment } from './queries.js';
+import { careRefusal } from './recheck.js';
 import { reconcile } from './reconciling.js';
 import { settle } from './settling.js';
 
-const UNNAMED_CARD = { brand: 'Card', last4: '' };
+// Stolen card numbers are tried out by paying with one after another.
+const DECLINES_BY_PARENT = { name: 'declines by parent', max: 10, minutes: 10 };
+const DECLINES_BY_ADDRESS = { name: 'declines by address', max: 50, minutes: 10 };
 
-async function cardFor({ db }, parent_id, { payment_token, payment_method_id, card, save }) {
-  if (Boolean(payment_token) === Boolean(payment_method_id)) {
-    throw invalid({ payment_token: 'Give either a payment_token or a payment_method_id.' });
-  }
-  if (payment_token) {
-    const { brand, last4 } = card ?? UNNAMED_CARD;
-    return { token: payment_token, brand, last4, save };
-  }
-  const [method] = await findMethods(db, { parent_id, id: payment_method_id });
-  return found(method, 'saved card');
-}
+const isPaidOrPaying = (booking) =>
+  booking.payment_status === 'pending' || booking.paid_at !== null;
 
 function unpayable(booking) {
   if (booking.paid_at === null) return refused('hold_expired');
@@ -39,19 +36,21 @@ function unpayable(booking) {
 const beginAttempt = (ctx, known, card, expectedCents) =>
   inTransaction(ctx, async ({ db, clock }) => {
     const { parent_id, center_id, checkout_id } = known;
-    const [, [center], checkout] = await Promise.all([
+    const [, , checkout, facts] = await Promise.all([
       lockParent(db, parent_id),
       db.lock('centers', [center_id]),
       findCheckout(db, checkout_id),
+      readBookingFacts(db, parent_id, known, clock.now()),
     ]);
     const now = clock.now();
     const booking = checkout.find(({ id }) => id === known.id);
-    if (booking.payment_status === 'pending' || booking.paid_at !== null) return null;
+    if (isPaidOrPaying(booking)) return null;
 
     const held = checkout.filter((sibling) => statusAt(sibling, now) === 'pending_payment');
     if (!held.includes(booking)) throw unpayable(booking);
-    found(center.verified, 'center');
-    if (held.some((sibling) => !sibling.enrolled)) throw refused('enrollment_required');
+    found(facts.center, 'center');
+    const refusal = held.map((sibling) => careRefusal(facts, sibling, now)).find(Boolean);
+    if (refusal) throw refused(refusal);
     const price_cents = totalCents(held);
     if ((expectedCents ?? price_cents) !== price_cents) {
       throw refused('price_changed', 'The total has changed. Check it and pay again.', {
@@ -89,9 +88,10 @@ async function charge(ctx, { payment, lines }, token, currency) {
   } catch (err) {
     ctx.log.warn({ err, payment_ref: ref }, 'no answer from the gateway');
     await updatePayment(ctx.db, ref, { answer_due_at: ctx.clock.now() });
-    return;
+    return null;
   }
   if (outcome.status !== 'pending') await settle(ctx, payment, outcome);
+  return outcome;
 }
 
 async function reconcileEarlierAttempt(ctx, bookingId) {
@@ -101,13 +101,24 @@ async function reconcileEarlierAttempt(ctx, bookingId) {
 
 const ANSWERS = { approved: 'paid', declined: 'declined', pending: 'pending' };
 
-/** Pays for a booking, and in the same charge for the siblings that are held with it. */
-export async function pay(ctx, parentId, bookingId, request) {
-  const known = await getOwnBooking(ctx, parentId, bookingId);
-  const card = await cardFor(ctx, parentId, request);
+async function attemptPayment(ctx, known, request, declines) {
+  await declines.requireTriesLeft();
+  const card = await cardFor(ctx, known.parent_id, request);
   const attempt = await beginAttempt(ctx, known, card, request.expected_price_cents);
-  if (attempt) await charge(ctx, attempt, card.token, known.currency);
-  else await reconcileEarlierAttempt(ctx, bookingId);
+  if (!attempt) return reconcileEarlierAttempt(ctx, known.id);
+  const outcome = await charge(ctx, attempt, card.token, known.currency);
+  if (outcome?.status === 'declined') await declines.count();
+}
+
+/** Pays for a booking, and in the same charge for the siblings that are held with it. */
+export async function pay(ctx, parentId, bookingId, request, address) {
+  const known = await getOwnBooking(ctx, parentId, bookingId);
+  const declines = failures(ctx, [
+    [DECLINES_BY_PARENT, parentId],
+    [DECLINES_BY_ADDRESS, address],
+  ]);
+  if (isPaidOrPaying(known)) await reconcileEarlierAttempt(ctx, bookingId);
+  else await attemptPayment(ctx, known, request, declines);
 
   const booking = await findBooking(ctx.db, bookingId);
   if (booking.paid_at !== null && booking.status === 'cancelled') throw unpayable(booking);

@@ -10,6 +10,16 @@ export const updatePayment = (db, ref, changes) =>
 export const findPendingPayments = (db, matching = {}) =>
   db.all(table('payments').whereRaw("status = 'pending'").where(matching).orderBy('created_at'));
 
+/** A live booking of the same room or child that was made after a hold had run out. */
+export const findSuccessor = (db, hold) =>
+  db.get(
+    `SELECT id FROM bookings
+     WHERE lapses_at IS NOT NULL AND COALESCE(confirmed_at, created_at) >= :hold_expires_at
+       AND ((room_id = :room_id AND date = :date) OR (parent_id = :parent_id AND child_id = :child_id))
+     LIMIT 1`,
+    hold,
+  );
+
 export const findRefundsDue = (db, now, limit) =>
   db.all(`SELECT * FROM bookings WHERE refund_due_at <= :now ORDER BY refund_due_at LIMIT :limit`, {
     now,

@@ -1,11 +1,11 @@
 import { found } from '../../platform/errors.js';
 import { pagingQuery, slicePage } from '../../platform/http/paging.js';
-import { attempts, byCaller } from '../../platform/http/rateLimits.js';
+import { attempts, byAddress, byCaller } from '../../platform/http/rateLimits.js';
 import {
   flag,
+  formatted,
   id,
   idParam,
-  line,
   noContent,
   oneOf,
   orNull,
@@ -18,11 +18,14 @@ import { pay } from './paying.js';
 import { deleteMethod, findMethods } from './queries.js';
 
 const payBody = record({
-  // A token starts with a letter, so a card number sent by mistake is refused and never stored.
-  payment_token: { ...line(200), pattern: '^[A-Za-z][\\w-]*$' },
-  card: record({ brand: line(30), last4: { ...text, pattern: '^\\d{4}$' } }, ['brand', 'last4']),
+  // These formats refuse a card number that is sent by mistake, so that it is never stored.
+  payment_token: orNull(formatted('card-token', 200)),
+  card: record({ brand: formatted('card-brand', 30), last4: formatted('four-digits', 4) }, [
+    'brand',
+    'last4',
+  ]),
   save: flag,
-  payment_method_id: id,
+  payment_method_id: orNull(id),
   expected_price_cents: expectedPrice,
 });
 
@@ -30,7 +33,7 @@ export function paymentRoutes(app, ctx) {
   app.post(
     '/bookings/:id/pay',
     {
-      config: { access: 'parent', rateLimit: attempts(30, 10, byCaller) },
+      config: { access: 'parent', rateLimit: attempts(60, 10, byCaller) },
       schema: {
         summary: 'Pay for a held booking, and for any siblings in its checkout',
         params: idParam,
@@ -44,7 +47,7 @@ export function paymentRoutes(app, ctx) {
         },
       },
     },
-    ({ caller, params, body }) => pay(ctx, caller.id, params.id, body),
+    (request) => pay(ctx, request.caller.id, request.params.id, request.body, byAddress(request)),
   );
 
   app.get(

@@ -2,41 +2,41 @@ import { randomUUID } from 'node:crypto';
 import { inTransaction } from '../../platform/context.js';
 import { randomToken } from '../../platform/secrets.js';
 import { cancelBooking } from '../bookings/cancelling.js';
-import { bookedElsewhere, readBookingFacts } from '../bookings/holds.js';
+import { readBookingFacts } from '../bookings/holds.js';
 import { findCheckout } from '../bookings/queries.js';
 import { announceBooking, applyLapse, moveBooking } from '../bookings/transitions.js';
-import { agesOn, quoteAt } from '../centers/offers.js';
-import { findPayment, updatePayment, upsertMethod } from './queries.js';
+import { findPayment, findSuccessor, updatePayment, upsertMethod } from './queries.js';
+import { careRefusal, couldBookAnew } from './recheck.js';
 import { sendRefund } from './refunds.js';
 
-/** Whether lapsed holds of one checkout could all be booked anew now, each in its own room. */
-async function couldBookAnew({ db }, lapsed, now) {
-  const [first] = lapsed;
-  const { center, children, liveStays } = await readBookingFacts(db, first.parent_id, first, now);
-  if (!center) return false;
+/** A server whose clock is ahead of this one's may already have given a hold's spot away. */
+async function lapseIfOver(tx, booking, now) {
+  const isOvertaken = booking.status === 'pending_payment' && (await findSuccessor(tx.db, booking));
+  return applyLapse(tx, booking, isOvertaken ? booking.hold_expires_at : now);
+}
 
-  return lapsed.every((booking) => {
-    const child = children.find(({ id }) => id === booking.child_id);
-    if (!child?.enrolled) return false;
-    const room = center.rooms.find(({ id }) => id === booking.room_id);
-    // The hours that were paid for, also if a full day now runs to another closing time.
-    const hours = { ...booking, full_day: false };
-    const quoted = quoteAt({ ...center, rooms: [room] }, hours, agesOn([child], booking.date), now);
-    room.stays.push(booking);
-    return !quoted.refusal && !bookedElsewhere([child], liveStays, quoted);
-  });
+/** The bookings of a charge whose care can still be given: all of its siblings, or none. */
+async function confirmable({ db }, bookings, now) {
+  const [first] = bookings;
+  const facts = await readBookingFacts(db, first.parent_id, first, now);
+  const held = bookings.filter((booking) => booking.status === 'pending_payment');
+  const lapsed = bookings.filter((booking) => booking.cancel_reason === 'hold_expired');
+  const canBeGiven =
+    facts.center &&
+    held.every((hold) => !careRefusal(facts, hold, now)) &&
+    couldBookAnew(facts, lapsed, now);
+  return canBeGiven ? [...held, ...lapsed] : [];
 }
 
 /** Every booking that an approved charge covers ends up confirmed, or owed its money back. */
-async function honour(tx, charged, now) {
+async function honour(tx, charged, now, isAccountClosed) {
   const bookings = [];
-  for (const booking of charged) bookings.push(await applyLapse(tx, booking, now));
-  const lapsed = bookings.filter((booking) => booking.cancel_reason === 'hold_expired');
-  const revived = lapsed.length > 0 && (await couldBookAnew(tx, lapsed, now)) ? lapsed : [];
+  for (const booking of charged) bookings.push(await lapseIfOver(tx, booking, now));
+  const kept = isAccountClosed ? [] : await confirmable(tx, bookings, now);
 
   const toRefund = [];
   for (const booking of bookings) {
-    if (booking.status === 'pending_payment' || revived.includes(booking)) {
+    if (kept.includes(booking)) {
       const confirmation = {
         paid_at: now,
         confirmed_at: now,
@@ -45,7 +45,8 @@ async function honour(tx, charged, now) {
       };
       await moveBooking(tx, booking, 'confirmed', confirmation);
     } else {
-      toRefund.push(await cancelBooking(tx, { ...booking, paid_at: now }, booking.cancel_reason));
+      const reason = booking.cancel_reason ?? 'hold_expired';
+      toRefund.push(await cancelBooking(tx, { ...booking, paid_at: now }, reason));
     }
   }
   return toRefund;
@@ -82,7 +83,7 @@ export async function settle(ctx, { ref, parent_id, center_id, checkout_id }, { 
     }
     const isClosed = parent.deletion_requested_at !== null;
     if (payment.token_to_save && !isClosed) await saveCard(db, payment, now);
-    return honour(tx, charged, now);
+    return honour(tx, charged, now, isClosed);
   });
   await Promise.all(toRefund.map((booking) => sendRefund(ctx, booking)));
 }

@@ -18,6 +18,12 @@ export function findCentersByWords(db, words) {
   return db.all(query);
 }
 
+export const findCities = (db) =>
+  db.all(
+    `SELECT city, state, AVG(lat) AS lat, AVG(lng) AS lng FROM centers
+     WHERE verified AND city <> '' GROUP BY city, state ORDER BY COUNT(*) DESC, city, state`,
+  );
+
 /** A center that names no city stands for itself. */
 export const findCitiesByNearness = (db, vector, limit) =>
   db.all(

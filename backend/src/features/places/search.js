@@ -1,10 +1,14 @@
 // Typed places are resolved from the verified centers' own addresses. There is no geocoder.
 import { unitVector } from '../../platform/geo.js';
-import { findCentersByWords, findCitiesByNearness } from './queries.js';
-import { toSearchText, wordsOf } from './searchWords.js';
+import { findCentersByWords, findCities, findCitiesByNearness } from './queries.js';
+import { shortForm, toSearchText, wordsOf } from './searchWords.js';
 
 const MOST_WORDS = 12;
 const NEAREST_CITIES = 5;
+
+// Five digits that open a longer text are a house number, unless four more follow a dash.
+const POSTCODE = /(?:^(?=\d{5}-)|\W)(\d{5})\b/g;
+const FLAT = /(\b(apt|apartment|unit|suite|ste)\b\.?|#) *#?\w+/gi;
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
@@ -38,23 +42,34 @@ function toPlaces(words, centers) {
   return [...(cities.length > 0 ? cities : postcodes), ...addresses];
 }
 
-/** Nobody's home is a center's address, so try its street, then its postcode, then its town. */
+/** Nobody's home is a center's address, so try its street, and then its postcode. */
 function readings(text) {
   const words = wordsOf(text).slice(0, MOST_WORDS);
-  const isNumber = (word) => /^\d+$/.test(word);
-  const postcode =
-    words.slice(1).findLast((word) => /^\d{5}$/.test(word)) ?? /^\d{5}(?=-)/.exec(text)?.[0];
-  const town = wordsOf(text.split(',').slice(1).join(' ')).filter((word) => !isNumber(word));
-  const street = isNumber(words[0]) && !/^\d+-\d+$/.test(text) ? words.slice(1) : [];
-  return [words, street, postcode ? [postcode] : [], town.slice(0, MOST_WORDS)];
+  const postcode = [...text.matchAll(POSTCODE)].at(-1)?.[1];
+  const hasHouseNumber = /^\d+[a-z]?,? +\S/i.test(text);
+  const street = hasHouseNumber ? wordsOf(text.replace(FLAT, '')).slice(1, MOST_WORDS) : [];
+  return [words, street, postcode ? [postcode] : []];
 }
 
-export async function searchPlaces({ db }, text) {
-  for (const words of readings(text.trim())) {
+const phraseOf = (text) => ` ${wordsOf(text).map(shortForm).join(' ')} `;
+
+/** The cities that an address names after its street, those in a state that it names first. */
+async function citiesNamedIn(db, text) {
+  const phrase = phraseOf(text.replace(/^\d[^,]*,/, ''));
+  const names = (part) => Number(phrase.includes(phraseOf(part)));
+  return (await findCities(db))
+    .filter(({ city }) => names(city))
+    .sort((a, b) => names(b.state) - names(a.state))
+    .map((city) => ({ ...city, label: cityLabel(city) }));
+}
+
+export async function searchPlaces({ db }, typed) {
+  const text = typed.trim();
+  for (const words of readings(text)) {
     const centers = words.length > 0 ? await findCentersByWords(db, words) : [];
     if (centers.length > 0) return toPlaces(words, centers);
   }
-  return [];
+  return citiesNamedIn(db, text);
 }
 
 export async function nearestCities({ db }, point) {

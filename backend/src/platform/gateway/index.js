@@ -6,6 +6,7 @@
 //   abandon(ref)                             Makes sure that a charge which has not arrived never
 //                                            succeeds, and gives the outcome that stands.
 //   refund({ref, booking_id, amount_cents})  At most one refund is made for a line.
+//   describeCard(token)                      The `{brand, last4}` of the card behind a token.
 //   ledger()                                 The gateway's own record, an entry a line.
 //
 // A call that throws has an unknown result.
@@ -39,5 +40,6 @@ export function openGateway({ config, db, clock }) {
     lookUp: timed('lookUp'),
     abandon: timed('abandon'),
     refund: timed('refund'),
+    describeCard: timed('describeCard'),
   };
 }

@@ -1,8 +1,10 @@
-import { UserError } from '../errors.js';
+import { unavailable, UserError } from '../errors.js';
 
 const RETRY_AFTER_SECONDS = 2;
 
 const CLIENT_ERROR_CODES = { 413: 'too_large', 415: 'unsupported_type', 429: 'too_many_attempts' };
+
+const STORAGE_OUTAGE = /^E(NOSPC|DQUOT|FBIG|ROFS|IO|MFILE|NFILE|STALE)$/;
 
 function toUserError(error, db) {
   if (error instanceof UserError) return error;
@@ -10,13 +12,7 @@ function toUserError(error, db) {
   if (statusCode >= 400 && statusCode < 500) {
     return new UserError(statusCode, CLIENT_ERROR_CODES[statusCode] ?? 'invalid_input', message);
   }
-  if (error.code === 'ENOSPC' || db.engine.isOutage(error)) {
-    return new UserError(
-      503,
-      'unavailable',
-      'The service is busy right now. Try again in a moment.',
-    );
-  }
+  if (STORAGE_OUTAGE.test(error.code) || db.engine.isOutage(error)) return unavailable();
   return new UserError(500, 'internal', 'Something went wrong on our side. Try again.');
 }
 
@@ -25,5 +21,6 @@ export const errorHandler = (ctx) => (error, request, reply) => {
   const { status, code, message, fields, details } = toUserError(error, ctx.db);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   if (status === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
+  if (details.retry_after_seconds) reply.header('retry-after', details.retry_after_seconds);
   reply.code(status).send({ error: { code, message, fields, ...details } });
 };

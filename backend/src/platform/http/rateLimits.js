@@ -1,14 +1,16 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE_MS } from '#rules/calendar';
-import { UserError } from '../errors.js';
+import { tooManyAttempts } from '../errors.js';
 
-/** A route's `config.rateLimit`: `max` calls in so many minutes for each key. */
+/** A route's `config.rateLimit`: `max` calls in so many minutes for each key, in each process. */
 export const attempts = (max, minutes, keyGenerator) => ({
   max,
   timeWindow: minutes * MINUTE_MS,
   keyGenerator,
-  errorResponseBuilder: (request, { after }) =>
-    new UserError(429, 'too_many_attempts', `Too many attempts. Try again in ${after}.`),
+  errorResponseBuilder: (request, { ttl }) => tooManyAttempts(ttl),
 });
 
 export const byCaller = (request) => request.caller.id;
-export const byAddress = (request) => request.ip;
+
+/** An IPv6 household has a whole /64 to itself, which counts as one address. */
+export const byAddress = (request) => normalizeIP(request.ip ?? '');

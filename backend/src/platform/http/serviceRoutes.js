@@ -1,3 +1,4 @@
+import { describeApi } from './openApi.js';
 import { flag, orNull, record, text } from './shapes.js';
 
 const config = { access: 'public' };
@@ -19,7 +20,7 @@ export function serviceRoutes(app, ctx) {
     },
   );
 
-  app.get('/openapi.json', { config, schema: { hide: true } }, async () => app.swagger());
+  app.get('/openapi.json', { config, schema: { hide: true } }, async () => describeApi(app));
 
   app.get(
     '/config',

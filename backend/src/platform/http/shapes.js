@@ -14,6 +14,9 @@ export const FORMATS = {
     validate: (time) => STEP_TIMES.includes(time),
     problem: 'must be on the hour or half hour, like 09:00 or 09:30',
   },
+  'card-token': { validate: /^[a-z][\w-]*$/i, problem: 'must be a token, never a card number' },
+  'card-brand': { validate: /^\p{L}[\p{L} -]*$/u, problem: 'must be a name, like Visa' },
+  'four-digits': { validate: /^\d{4}$/, problem: 'must be four digits' },
   printable: { validate: /^\P{Cc}*$/u, problem: 'must not hold control characters' },
 };
 
@@ -28,12 +31,13 @@ export const instant = { type: 'string', description: 'ISO 8601 in UTC' };
 export const latitude = { type: 'number', minimum: -90, maximum: 90 };
 export const longitude = { type: 'number', minimum: -180, maximum: 180 };
 
-export const line = (maxLength) => ({
+export const formatted = (format, maxLength) => ({
   type: 'string',
-  format: 'printable',
+  format,
   minLength: 1,
   maxLength,
 });
+export const line = (maxLength) => formatted('printable', maxLength);
 export const oneOf = (values) => ({ type: 'string', enum: values });
 export const orNull = (shape) => ({ ...shape, nullable: true });
 export const listOf = (items, limits) => ({ type: 'array', items, ...limits });
@@ -46,8 +50,18 @@ export const noContent = { 204: { type: 'null', description: 'Done' } };
 /** A stored instant (milliseconds, or null) as the API writes it. */
 export const toInstant = (ms) => (ms === null ? null : new Date(ms).toISOString());
 
-function shapeOfField({ type, fields, innerType, nullable }) {
-  const shape = { type, nullable };
+/** A form's limits are only told here, so that its own words are the ones that refuse. */
+function describeLimits({ type, tests, oneOf: values }) {
+  if (values.length > 0) return `One of: ${values.join(', ')}`;
+  const { min, max } = Object.assign({}, ...tests.map((test) => test.params));
+  if (max === undefined) return undefined;
+  const range = min === undefined ? `At most ${max}` : `From ${min} to ${max}`;
+  return range + ({ string: ' characters', array: ' items' }[type] ?? '');
+}
+
+function shapeOfField(described) {
+  const { type, fields, innerType, nullable } = described;
+  const shape = { type, nullable, description: describeLimits(described) };
   if (innerType) return { ...shape, items: shapeOfField(innerType), maxItems: 100 };
   if (!fields) return shape;
   const entries = Object.entries(fields).map(([name, field]) => [name, shapeOfField(field)]);

@@ -3,12 +3,7 @@ import { invalid, notFound } from '../errors.js';
 import { FORMATS } from './shapes.js';
 
 function createAjv(options) {
-  const ajv = new Ajv({
-    useDefaults: true,
-    validateSchema: false,
-    strictNumbers: true,
-    ...options,
-  });
+  const ajv = new Ajv({ useDefaults: true, validateSchema: false, ...options });
   for (const [name, { validate }] of Object.entries(FORMATS)) ajv.addFormat(name, validate);
   return ajv;
 }
@@ -27,7 +22,8 @@ function describe({ keyword, params, instancePath, message }) {
 /** Fastify's validator compiler. A body's types are taken as sent; a URL's are converted. */
 export function createValidatorCompiler() {
   const strict = createAjv();
-  const converting = createAjv({ coerceTypes: 'array' });
+  // With strict numbers, the text "Infinity" is converted and then skips every bound.
+  const converting = createAjv({ coerceTypes: 'array', strictNumbers: false });
 
   return ({ schema, httpPart }) => {
     // Compiled on first use, which keeps the start of the server short.
