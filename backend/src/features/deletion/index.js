@@ -1,1 +1,7 @@
-export const deletion = { routes: [] };
+import { purgeClosedAccounts } from './purging.js';
+import { deletionRoutes } from './routes.js';
+
+export const deletion = {
+  routes: [deletionRoutes],
+  jobs: [{ run: purgeClosedAccounts, everyMs: 5000 }],
+};

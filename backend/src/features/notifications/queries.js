@@ -46,12 +46,16 @@ const DESCRIBED = `
   LEFT JOIN centers c ON c.id = COALESCE(b.center_id, m.center_id)
   WHERE n.profile_id = :profile_id AND n.wanted`;
 
+// As in the inbox: a parent sees no center that is hidden, and staff no family that has left.
+const IN_OPEN_THREAD = `(m.seq IS NULL
+  OR CASE WHEN m.from_parent THEN p.deletion_requested_at IS NULL ELSE c.verified END)`;
+
 const LAST_ID = Number.MAX_SAFE_INTEGER;
 
 export function findDueNotices(db, profile_id, { cursor, limit, now }) {
   const [due_at, id] = cursor && cursor[0] <= now ? cursor : [now, LAST_ID];
   return db.all(
-    `${DESCRIBED} AND (n.due_at, n.id) < (:due_at, :id) AND (m.seq IS NULL OR m.from_parent OR c.verified)
+    `${DESCRIBED} AND (n.due_at, n.id) < (:due_at, :id) AND ${IN_OPEN_THREAD}
      ORDER BY n.due_at DESC, n.id DESC LIMIT :limit`,
     { profile_id, due_at, id, limit },
   );
