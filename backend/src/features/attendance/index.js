@@ -1,1 +1,4 @@
-export const attendance = { routes: [] };
+import { officeRoutes } from './officeRoutes.js';
+import { attendanceRoutes } from './routes.js';
+
+export const attendance = { routes: [attendanceRoutes, officeRoutes] };

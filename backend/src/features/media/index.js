@@ -1,1 +1,4 @@
-export const media = { routes: [] };
+import { removeUnownedFiles } from './cleaning.js';
+import { mediaRoutes } from './routes.js';
+
+export const media = { routes: [mediaRoutes], jobs: [{ run: removeUnownedFiles, everyMs: 5000 }] };

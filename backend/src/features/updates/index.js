@@ -1,1 +1,3 @@
-export const updates = { routes: [] };
+import { updateRoutes } from './routes.js';
+
+export const updates = { routes: [updateRoutes] };
