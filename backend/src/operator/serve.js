@@ -1,20 +1,24 @@
-import { readConfig } from '../platform/config.js';
-import { openContext } from '../platform/context.js';
-import { startServer } from '../server.js';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { runServer } from '../runServer.js';
+import { tell } from './terminal.js';
 
-/** Resolves on the first SIGTERM or SIGINT. Repeats are ignored, since npm forwards its own. */
-const askedToStop = () =>
-  new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
+export async function serve(config, { demo }) {
+  let signIns = [];
 
-export async function serve() {
-  const stopping = askedToStop();
-  const ctx = await openContext(readConfig());
-  try {
-    const server = await startServer(ctx);
-    console.log(`Dropcare is running at ${server.url}`);
-    await stopping;
-    await server.close();
-  } finally {
-    await ctx.db.close();
+  async function prepare(ctx) {
+    if (demo) signIns = await (await import('./demo/index.js')).prepareDemo(ctx);
   }
+
+  function onListening(url) {
+    console.log([`Dropcare is running at ${url}`, ...signIns].join('\n'));
+    if (!existsSync(join(config.webDir, 'index.html'))) {
+      tell('There is no web app to serve, only the API. "npm run build:web" builds it.');
+    }
+  }
+
+  await runServer(config, { prepare, onListening }).catch((error) => {
+    if (error.code !== 'EADDRINUSE') throw error;
+    throw new Error(`Port ${config.port} is in use. Set PORT to another.`);
+  });
 }
