@@ -1,8 +1,9 @@
 import pino from 'pino';
+import { logOutput } from './logOutput.js';
 
 // Drivers attach the failing row to their errors, and a row can hold medical text.
 const describeError = ({ name, code, message, stack }) => ({ type: name, code, message, stack });
 
 /** JSON lines on standard error, which leaves standard output to a command's own result. */
-export const createLog = (level, destination = pino.destination({ fd: 2, sync: false })) =>
+export const createLog = (level, destination = logOutput) =>
   pino({ level, serializers: { err: describeError } }, destination);

@@ -1,5 +1,4 @@
 import { forbidden } from '../../platform/errors.js';
-import { audiences } from '../../platform/realtime/audiences.js';
 import { authenticate } from './sessions.js';
 
 const WRONG_ROLE = {
@@ -28,23 +27,5 @@ export function guardRoutes(app, ctx) {
       request.caller = await authenticate(ctx, token);
       if (access !== 'any' && request.caller.role !== access) throw forbidden(WRONG_ROLE[access]);
     };
-  });
-}
-
-/** Admits a socket by its session, and puts it in its rooms. */
-export function guardSockets(io, ctx) {
-  io.use(async (socket, next) => {
-    try {
-      socket.data.caller = await authenticate(ctx, socket.handshake.auth.token);
-      next();
-    } catch (error) {
-      next(new Error(error.status === 401 ? 'unauthorized' : 'unavailable'));
-    }
-  });
-
-  io.on('connection', (socket) => {
-    const { id, token_hash, center_id } = socket.data.caller;
-    socket.join([audiences.profile(id), audiences.session(token_hash)]);
-    if (center_id) socket.join(audiences.staff(center_id));
   });
 }

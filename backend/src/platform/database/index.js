@@ -1,7 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { openPostgres } from './postgres.js';
-import { openSqlite } from './sqlite.js';
-import { queryMethods } from './statements.js';
+import { queryMethods, toStatement } from './statements.js';
 
 export { insertSql, table } from './statements.js';
 
@@ -18,33 +16,53 @@ async function runMigrations(migrator, lockSql) {
   }
 }
 
-function transactionMethods(engine, execute, committed) {
+/** Only the driver that is used is loaded. */
+const openEngine = async ({ databaseUrl, sqliteFile, queryTimeoutMs }, log) =>
+  databaseUrl
+    ? (await import('./postgres.js')).openPostgres(databaseUrl, queryTimeoutMs, log)
+    : (await import('./sqlite.js')).openSqlite(sqliteFile);
+
+/** Runs `work` with a transaction's `db`, and gives its result with what it left for the end. */
+async function runTransaction(work, execute, { lockClause }) {
+  const lastWrites = [];
+  const committed = [];
   let isOpen = true;
-  const methods = queryMethods((statement) => {
+  const { all, get, run } = queryMethods((statement) => {
     // A straggler must not run on a connection that now serves someone else.
     if (!isOpen) throw new Error('This transaction has ended.');
     return execute(statement);
   });
+
   const db = {
-    ...methods,
+    all,
+    get,
+    run,
     afterCommit: (action) => committed.push(action),
+
+    /** A write that nothing in the transaction reads. It saves a round trip by going with COMMIT. */
+    runLast: (query, params) => lastWrites.push(toStatement(query, params)),
 
     /**
      * Locks rows until the transaction ends, and gives them. Always lock the parent's profile
      * before any center, and count in a later statement: one that locks sees stale rows.
      */
-    lock: (tableName, ids) =>
-      methods.all(
-        `SELECT * FROM ${tableName} WHERE id = ANY(:ids) ORDER BY id ${engine.lockClause}`,
-        { ids },
-      ),
+    lock(tableName, ids) {
+      // PostgreSQL plans a query on a list anew each time.
+      const matching = ids.length === 1 ? 'id = :id' : 'id = ANY(:ids) ORDER BY id';
+      return all(`SELECT * FROM ${tableName} WHERE ${matching} ${lockClause}`, { id: ids[0], ids });
+    },
   };
-  return { db, end: () => (isOpen = false) };
+
+  try {
+    return { result: { value: await work(db), committed }, lastWrites };
+  } finally {
+    isOpen = false;
+  }
 }
 
 /** Opens PostgreSQL if a URL is set, or else SQLite, and brings the schema up to date. */
-export async function openDatabase({ databaseUrl, sqliteFile }, log) {
-  const engine = databaseUrl ? openPostgres(databaseUrl, log) : openSqlite(sqliteFile);
+export async function openDatabase(config, log) {
+  const engine = await openEngine(config, log);
   await engine.migrate(runMigrations);
 
   return {
@@ -58,14 +76,11 @@ export async function openDatabase({ databaseUrl, sqliteFile }, log) {
 
     /** `work` must wait for nothing but its own queries: SQLite runs one transaction at a time. */
     async transaction(work) {
-      let committed;
-      const result = await engine.transaction((execute) => {
-        committed = [];
-        const { db, end } = transactionMethods(engine, execute, committed);
-        return work(db).finally(end);
-      });
+      const { value, committed } = await engine.transaction((execute) =>
+        runTransaction(work, execute, engine),
+      );
       for (const action of committed) await action();
-      return result;
+      return value;
     },
   };
 }

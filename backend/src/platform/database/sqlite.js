@@ -4,11 +4,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
 import knex from 'knex';
+import { inBatches } from './batches.js';
 
 export const IN_MEMORY = ':memory:';
 
 const BUSY_WAIT_MS = 12_000;
 const BUSY_RETRY_MS = 10;
+const TRANSACTIONS_PER_COMMIT = 32;
 
 const DECODERS = { boolean: Boolean, json: JSON.parse };
 
@@ -36,16 +38,31 @@ function prepare(connection, text) {
   };
 }
 
-/** One connection, used by one transaction or lone statement at a time. */
-export function openSqlite(file) {
+// SQLite's own wait would block the event loop while the operator's command is writing.
+async function whenNotBusy(attempt) {
+  const deadline = performance.now() + BUSY_WAIT_MS;
+  for (;;) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (!error.code?.startsWith?.('SQLITE_BUSY') || performance.now() >= deadline) throw error;
+      await sleep(BUSY_RETRY_MS);
+    }
+  }
+}
+
+/** One connection, used by one transaction or lone read at a time. */
+export async function openSqlite(file) {
   if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const connection = new Sqlite(file, { timeout: BUSY_WAIT_MS });
-  connection.pragma('journal_mode = WAL');
+  await whenNotBusy(() => connection.pragma('journal_mode = WAL'));
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
+  connection.pragma('temp_store = MEMORY');
 
   const turns = new Mutex();
+  const inTurn = (work) => whenNotBusy(() => turns.runExclusive(work));
   const prepared = new Map();
 
   function execute({ text, values, reusable }) {
@@ -54,35 +71,57 @@ export function openSqlite(file) {
     return run(values.map(encode));
   }
 
-  // SQLite's own wait would block the event loop while the operator's command is writing.
-  async function inTurn(work) {
-    for (let waited = 0; ; waited += BUSY_RETRY_MS) {
-      try {
-        return await turns.runExclusive(work);
-      } catch (error) {
-        if (!error.code?.startsWith?.('SQLITE_BUSY') || waited >= BUSY_WAIT_MS) throw error;
-        await sleep(BUSY_RETRY_MS);
-      }
-    }
+  const command = (text) => execute({ text, values: [], reusable: true });
+
+  // A full disk ends a transaction by itself, and what came after would commit piece by piece.
+  function executeInTransaction(statement) {
+    if (!connection.inTransaction) throw new Error('The transaction was rolled back.');
+    return execute(statement);
   }
+
+  async function inSavepoint(work) {
+    command('SAVEPOINT work');
+    let outcome;
+    try {
+      const { result, lastWrites } = await work(executeInTransaction);
+      lastWrites.forEach(executeInTransaction);
+      outcome = { status: 'fulfilled', value: result };
+    } catch (reason) {
+      if (!connection.inTransaction) throw reason;
+      command('ROLLBACK TO work');
+      outcome = { status: 'rejected', reason };
+    }
+    command('RELEASE work');
+    return outcome;
+  }
+
+  // Transactions run one after another and share a sync to disk. None is answered before it.
+  const transaction = inBatches(TRANSACTIONS_PER_COMMIT, (works) =>
+    inTurn(async () => {
+      command('BEGIN IMMEDIATE');
+      try {
+        const outcomes = [];
+        for (const work of works) outcomes.push(await inSavepoint(work));
+        command('COMMIT');
+        return outcomes;
+      } finally {
+        if (connection.inTransaction) command('ROLLBACK');
+      }
+    }),
+  );
+
+  const write = (statement) => transaction(() => ({ result: execute(statement), lastWrites: [] }));
+  const read = (statement) =>
+    whenNotBusy(() =>
+      turns.isLocked() ? turns.runExclusive(() => execute(statement)) : execute(statement),
+    );
 
   return {
     name: 'sqlite',
     // BEGIN IMMEDIATE already shuts out every other writer.
     lockClause: '',
-    execute: (statement) => inTurn(() => execute(statement)),
-
-    transaction: (work) =>
-      inTurn(async () => {
-        connection.exec('BEGIN IMMEDIATE');
-        try {
-          const result = await work(execute);
-          connection.exec('COMMIT');
-          return result;
-        } finally {
-          if (connection.inTransaction) connection.exec('ROLLBACK');
-        }
-      }),
+    execute: (statement) => (statement.writes ? write(statement) : read(statement)),
+    transaction,
 
     async migrate(runMigrations) {
       const migrator = knex({
@@ -99,6 +138,8 @@ export function openSqlite(file) {
     },
 
     isOutage: ({ code }) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN)/.test(code),
+    /** Empties the write-ahead log, where deleted text would otherwise linger. */
+    forgetDeleted: () => inTurn(() => connection.pragma('wal_checkpoint(TRUNCATE)')),
     backup: (destination) => connection.backup(destination),
     close: () => turns.runExclusive(() => connection.close()),
   };

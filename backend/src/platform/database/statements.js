@@ -6,32 +6,41 @@ const builder = knex({ client: 'pg', useNullAsDefault: true });
 /** Starts a Knex query, to be run by `db.all`, `db.get` or `db.run`. */
 export const table = (name) => builder(name);
 
+const WRITES = /^\s*(INSERT|UPDATE|DELETE)\b/i;
+
+// Knex writes new SQL for each length of a list, so only so much of its SQL is kept prepared.
+const KEPT_BUILT = { count: 300, length: 1000 };
+const built = new Set();
+
+function fromBuilder(query) {
+  const { sql: text, bindings: values } = query.toSQL();
+  if (built.size < KEPT_BUILT.count && text.length < KEPT_BUILT.length) built.add(text);
+  return { text, values, reusable: built.has(text), writes: WRITES.test(text) };
+}
+
 const parsed = new Map();
 
 function parse(sql) {
   if (!parsed.has(sql)) {
     const names = [];
     const text = sql.replace(/(?<![\w:']):([a-z_]+)/gi, (_, name) => names.push(name) && '?');
-    parsed.set(sql, { text, names });
+    parsed.set(sql, { text, names, writes: WRITES.test(text) });
   }
   return parsed.get(sql);
 }
 
 /**
- * Turns a query into `{text, values, reusable}`. A query is a Knex builder, or constant SQL with
- * `:named` parameters, which is prepared once. In SQL, `= ANY(:list)` takes an array.
+ * Turns a query into `{text, values, reusable, writes}`. A query is a Knex builder, or constant SQL
+ * with `:named` parameters, which is prepared once. In SQL, `= ANY(:list)` takes an array.
  */
-function toStatement(query, params) {
-  if (typeof query !== 'string') {
-    const { sql, bindings } = query.toSQL();
-    return { text: sql, values: bindings, reusable: false };
-  }
-  const { text, names } = parse(query);
+export function toStatement(query, params) {
+  if (typeof query !== 'string') return fromBuilder(query);
+  const { text, names, writes } = parse(query);
   const values = names.map((name) => {
     if (params[name] === undefined) throw new Error(`No value for :${name} in: ${query}`);
     return params[name];
   });
-  return { text, values, reusable: true };
+  return { text, values, reusable: true, writes };
 }
 
 /** The query methods over an engine's `execute(statement)`, which gives `{rows, changes}`. */
