@@ -183,18 +183,16 @@ test('the center’s inbox drops a family as soon as it asks to be deleted', asy
   assert.deepEqual(await staff.ok.get('/messages/unread'), { unread: 0 });
 });
 
-test('a staff member who leaves loses their name, and families keep what they wrote', async (t) => {
+test('a staff member’s account goes, and the records that they made keep their name', async (t) => {
   const world = await worldFor(t);
   const { parent, staff, center, booking } = await dayInCare(world);
   assert.deepEqual((await staff.ok.post('/me/deletion')).bookings, []);
   await world.runJobs();
 
+  assert.equal(await isPurged(world, staff), true);
   assertRefused(await staff.get('/staff/today'), 'unauthorized', 401);
   const [message] = (await parent.ok.get(`/messages?center_id=${center.id}`)).items;
   const [update] = (await parent.ok.get(`/bookings/${booking.id}/updates`)).items;
-  assert.deepEqual(
-    [message.sender_name, update.staff_name],
-    ['Deleted account', 'Deleted account'],
-  );
+  assert.deepEqual([message.sender_name, update.staff_name], ['Sample Staff', 'Sample Staff']);
   assert.equal((await parent.ok.get(`/bookings/${booking.id}`)).status, 'checked_in');
 });

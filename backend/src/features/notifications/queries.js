@@ -36,7 +36,7 @@ export const claimUnsent = (db, id) =>
 // Names are joined when read, so a notice keeps nothing of a child who has been deleted.
 const DESCRIBED = `
   SELECT n.id, n.kind, n.booking_id, n.due_at, n.seen, c.id AS center_id, c.name AS center_name,
-    ch.name AS child_name, b.date, b.start_time, b.cancel_reason,
+    ch.name AS child_name, b.date, b.start_time, b.ends_at, b.checked_in_at, b.cancel_reason,
     b.refund_cents, b.refund_due_at, b.currency, m.parent_id, p.full_name AS parent_name
   FROM notifications n
   LEFT JOIN bookings b ON b.id = n.booking_id

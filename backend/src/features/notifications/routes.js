@@ -42,6 +42,7 @@ const notices = pageOf(
     child_name: orNull(text),
     date: orNull(date),
     start_time: orNull(halfHour),
+    is_current: { ...flag, description: 'Whether its booking’s time is ahead, with no check-in' },
     cancel_reason: orNull(text),
     refund_cents: orNull(integer),
     refund_pending: flag,

@@ -16,9 +16,10 @@ import {
 
 const ALL_ON = Object.fromEntries(PREFERENCES.map((kind) => [kind, true]));
 
-const presentNotice = (row) => ({
+const presentNotice = (now) => (row) => ({
   ...row,
   due_at: toInstant(row.due_at),
+  is_current: row.ends_at > now && row.checked_in_at === null,
   refund_pending: row.refund_due_at !== null,
 });
 
@@ -26,8 +27,9 @@ const pageWith =
   (find) =>
   async ({ db, clock }, profileId, { limit, cursor }) => {
     const page = { cursor: readCursor(cursor, ['number', 'number']), limit: limit + 1 };
-    const rows = await find(db, profileId, { ...page, now: clock.now() });
-    return toPage(rows, limit, (row) => [row.due_at, row.id], presentNotice);
+    const now = clock.now();
+    const rows = await find(db, profileId, { ...page, now });
+    return toPage(rows, limit, (row) => [row.due_at, row.id], presentNotice(now));
   };
 
 export const listNotices = pageWith(findDueNotices);
