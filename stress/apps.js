@@ -28,7 +28,7 @@ export async function holdQuietly(rig, family) {
     const { kind, body } = await hold();
     return kind === 'ok' && body;
   };
-  return eventually('a spot is held', isHeld);
+  return eventually(isHeld, 'a spot is held');
 }
 
 /**
@@ -36,15 +36,15 @@ export async function holdQuietly(rig, family) {
  * the meantime may have missed it and would refetch, so then the test is made again.
  */
 export async function expectLiveEvents(rig, family, sockets) {
-  await eventually('the sockets connect', () => sockets.every((socket) => socket.connected));
+  await eventually(() => sockets.every((socket) => socket.connected), 'the sockets connect');
   const connections = () => sockets.reduce((sum, socket) => sum + socket.connections, 0);
   const before = connections();
   const checkout = await holdQuietly(rig, family);
   await eventually(
-    'it is paid',
     async () => (await pay(rig, family, checkout)).body?.status === 'paid',
+    'it is paid',
   );
   const allHeard = () => sockets.every((socket) => socket.confirmed.has(checkout.bookings[0].id));
-  await eventually('every socket hears of it', () => allHeard() || connections() > before);
+  await eventually(() => allHeard() || connections() > before, 'every socket hears of it');
   if (!allHeard()) await expectLiveEvents(rig, family, sockets);
 }

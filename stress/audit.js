@@ -123,7 +123,7 @@ async function photoFindings({ families, servers, promises }) {
 /** Waits for the servers' own jobs to settle what is open, and then checks everything. */
 export const auditRig = (rig) =>
   rig.withContext(async (ctx) => {
-    await eventually('payments and refunds settle', async () => !(await ctx.db.get(UNSETTLED)));
+    await eventually(async () => !(await ctx.db.get(UNSETTLED)), 'payments and refunds settle');
     const { findings, totals } = await auditDatabase(ctx, rig.promises);
     findings.push(...(await photoFindings(rig)));
     findings.push(...rig.loggedErrors().filter((line) => /deadlock|unhandled|crashed/.test(line)));

@@ -1,25 +1,23 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { addDays, utcDateOf } from '#rules/calendar';
 import { readConfig } from '../backend/src/platform/config.js';
 import { openContext } from '../backend/src/platform/context.js';
 import { createClient } from '../backend/test/support/client.js';
 import { addCenter, addParent } from '../backend/test/support/fixtures.js';
 import { startServerProcess } from '../backend/test/support/serverProcess.js';
+import { daysFromToday, TODDLER_TODAY } from '../backend/test/support/today.js';
 import { seeded } from '../bench/data/random.js';
 import { startPostgres } from '../scripts/postgres.js';
 import { createAnswers } from './answers.js';
 import { createPromises } from './steps.js';
 
-const TODAY = utcDateOf(Date.now());
-const TODDLER_BORN = addDays(TODAY, -540);
 const HOURS = ['07:00', '09:00', '11:00', '13:00', '15:00', '17:00'];
 
 /** Times that do not overlap, all far enough ahead to be cancelled. */
 export const SLOTS = Array.from({ length: 85 }, (_, day) =>
   HOURS.slice(1).map((end_time, index) => ({
-    date: addDays(TODAY, day + 3),
+    date: daysFromToday(day + 3),
     start_time: HOURS[index],
     end_time,
   })),
@@ -98,7 +96,7 @@ export function createRig({ engine, seed }) {
     const parent = await addParent(rig.servers[index % rig.servers.length].url);
     const children = [];
     for (const name of ['Sample Twin', 'Other Sample Twin']) {
-      const child = await parent.addChild({ name, birth_date: TODDLER_BORN });
+      const child = await parent.addChild({ name, ...TODDLER_TODAY });
       for (const center of rig.centers) await parent.enroll(center, { child });
       children.push(child);
     }

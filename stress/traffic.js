@@ -67,7 +67,7 @@ export function startTraffic(rig, families = rig.families) {
     async flows() {
       const before = { ...done };
       for (const kind of Object.keys(done)) {
-        await eventually(`${kind} go through`, () => done[kind] > before[kind] + 1);
+        await eventually(() => done[kind] > before[kind] + 1, `${kind} go through`);
       }
     },
 
@@ -75,7 +75,7 @@ export function startTraffic(rig, families = rig.families) {
     async meetsOutage(count = 5) {
       const { counts } = rig.answers;
       const target = counts.unavailable + count;
-      await eventually('callers are told of the outage', () => counts.unavailable >= target);
+      await eventually(() => counts.unavailable >= target, 'callers are told of the outage');
     },
 
     async stop() {

@@ -22,7 +22,6 @@ function die(log, details, message) {
  * @param options.onListening called with the address and the context
  */
 export async function runServer(config, { prepare, onListening } = {}) {
-  const stopping = askedToStop();
   const ctx = await openContext({ ...config, queryTimeoutMs: QUERY_TIMEOUT_MS });
   const { log } = ctx;
   // Node's own report would print the row that a driver attaches to its error.
@@ -31,6 +30,8 @@ export async function runServer(config, { prepare, onListening } = {}) {
 
   try {
     await prepare?.(ctx);
+    // Until here a signal ends the process at once, also if the database hangs.
+    const stopping = askedToStop();
     const server = await startServer(ctx);
     try {
       await onListening?.(server.url, ctx);

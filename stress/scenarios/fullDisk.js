@@ -27,8 +27,9 @@ export const fullDisk = {
       const logSizes = rig.servers.map((server) => server.readLog().length);
       disk.free();
       await traffic.flows();
-      await eventually('the logs resume', () =>
-        rig.servers.every((server, index) => server.readLog().length > logSizes[index]),
+      await eventually(
+        () => rig.servers.every((server, index) => server.readLog().length > logSizes[index]),
+        'the logs resume',
       );
     }
 

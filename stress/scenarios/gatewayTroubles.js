@@ -28,7 +28,7 @@ export const gatewayTroubles = {
 
       await rig.injectAll({ gateway: 'slow' });
       const isPaid = async () => (await pay(rig, witness, unpaid)).body.status === 'paid';
-      await eventually('the same booking can be paid for', isPaid);
+      await eventually(isPaid, 'the same booking can be paid for');
     }
 
     await traffic.flows();

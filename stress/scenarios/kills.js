@@ -32,7 +32,7 @@ export const kills = {
         // It may die before it can answer.
         if (point === ANY_MOMENT) server.stop();
         else server.inject({ crashAt: point }).catch(() => {});
-        await eventually(`a server dies ${point}`, () => !server.isRunning());
+        await eventually(() => !server.isRunning(), `a server dies ${point}`);
         assert.equal(await server.exited, 'SIGKILL');
         rig.servers[victim] = await rig.launch();
       };

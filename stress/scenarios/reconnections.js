@@ -33,7 +33,7 @@ export const reconnections = {
     const sessions = await sessionsFor(rig, watchers, count / WATCHERS);
     const groups = sessions.map((tokens) => tokens.map((t) => connectApp(balancer.url, t)));
     const sockets = groups.flat();
-    await eventually('every socket connects', () => sockets.every((socket) => socket.connected));
+    await eventually(() => sockets.every((socket) => socket.connected), 'every socket connects');
     const traffic = startTraffic(rig, rig.families.slice(WATCHERS));
 
     let slowestMs = 0;
@@ -43,8 +43,10 @@ export const reconnections = {
       const before = sockets.map((socket) => socket.connections);
       const droppedAt = performance.now();
       await Promise.all(old.map((server) => server.stop()));
-      await eventually('every socket is back', () =>
-        sockets.every((socket, index) => socket.connected && socket.connections > before[index]),
+      await eventually(
+        () =>
+          sockets.every((socket, index) => socket.connected && socket.connections > before[index]),
+        'every socket is back',
       );
       slowestMs = Math.max(slowestMs, performance.now() - droppedAt);
       await Promise.all(watchers.map((family, i) => expectLiveEvents(rig, family, groups[i])));

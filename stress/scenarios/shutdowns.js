@@ -10,7 +10,7 @@ const allHaveBegun = (rig, checkouts) =>
   rig.withContext(({ db }) => {
     const ids = checkouts.map(({ id }) => id);
     const begun = () => db.all('SELECT ref FROM payments WHERE checkout_id = ANY(:ids)', { ids });
-    return eventually('the payments begin', async () => (await begun()).length === ids.length);
+    return eventually(async () => (await begun()).length === ids.length, 'the payments begin');
   });
 
 export const shutdowns = {
@@ -30,14 +30,14 @@ export const shutdowns = {
       const payers = rig.families.slice(0, PAYERS).map((family) => ({ ...family, server }));
       const socket = connectApp(server.url, payers[0].token);
       const checkouts = await Promise.all(payers.map((payer) => holdQuietly(rig, payer)));
-      await eventually('a socket connects', () => socket.connected);
+      await eventually(() => socket.connected, 'a socket connects');
 
       // The gateway keeps these payments in flight until the process has begun to stop.
       await server.inject({ gateway: 'hangs' });
       const payments = payers.map((payer, i) => pay(rig, payer, checkouts[i]));
       await allHaveBegun(rig, checkouts);
       server.stop('SIGTERM');
-      await eventually('the socket is sent away', () => !socket.connected);
+      await eventually(() => !socket.connected, 'the socket is sent away');
       socket.close();
       await server.inject({ gateway: 'slow' });
 

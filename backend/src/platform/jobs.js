@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /**
@@ -7,13 +8,20 @@ import { setTimeout as sleep } from 'node:timers/promises';
 export function startJobs(ctx, jobs) {
   const stopping = new AbortController();
   const { signal } = stopping;
+  setMaxListeners(jobs.length, signal);
 
   async function repeat({ run, everyMs }) {
+    const job = run.name;
+    let failure = null;
     while (!signal.aborted) {
       try {
         await run(ctx);
+        if (failure) ctx.log.info({ job }, 'job works again');
+        failure = null;
       } catch (err) {
-        ctx.log.error({ err, job: run.name }, 'job failed');
+        // An outage would otherwise fill the log with the same lines many times a second.
+        if (failure !== String(err)) ctx.log.error({ err, job }, 'job failed');
+        failure = String(err);
       }
       await sleep(everyMs, null, { signal }).catch(() => {});
     }

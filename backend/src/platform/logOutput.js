@@ -1,8 +1,11 @@
+// Past this much, whatever reads the log has stalled.
+const MAX_BACKLOG_BYTES = 8 * 1024 * 1024;
+
 let waiting = '';
 let isWatching = false;
 
 function flush() {
-  if (waiting) process.stderr.write(waiting);
+  if (waiting && process.stderr.writableLength < MAX_BACKLOG_BYTES) process.stderr.write(waiting);
   waiting = '';
 }
 

@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_MS = 25;
+const POLL_MS = 15;
+// Only there to end a hang, however busy the machine.
+const LIMIT_MS = 45_000;
 
-/** Resolves to the first truthy result of `check`. The limit is there only to end a hang. */
-export async function eventually(what, check, limitMs = 45_000) {
-  const deadline = performance.now() + limitMs;
+/** Resolves to the first truthy result of `check`. */
+export async function eventually(check, what = String(check)) {
+  const deadline = performance.now() + LIMIT_MS;
   for (;;) {
     const result = await check();
     if (result) return result;

@@ -3,9 +3,6 @@ import { authenticate } from './sessions.js';
 
 const hasEnded = (error) => error.status === 401;
 
-// An app stays away once it is refused or disconnected, but retries when its transport closes.
-const askToRetry = (socket) => socket.conn.close();
-
 /** Admits a socket by its session, and puts it in its rooms. */
 export function guardSockets(io, ctx) {
   const callerOf = (socket) => authenticate(ctx, socket.handshake.auth.token);
@@ -15,7 +12,8 @@ export function guardSockets(io, ctx) {
       socket.data.caller = await callerOf(socket);
       next();
     } catch (error) {
-      if (!hasEnded(error)) askToRetry(socket);
+      // An app stays away once it is refused, but tries again when its transport closes.
+      if (!hasEnded(error)) socket.conn.close();
       next(new Error(hasEnded(error) ? 'unauthorized' : 'unavailable'));
     }
   });
@@ -26,9 +24,8 @@ export function guardSockets(io, ctx) {
     if (center_id) socket.join(audiences.staff(center_id));
 
     // A session that ended during the handshake found no socket in its room to close.
-    callerOf(socket).catch((error) =>
-      hasEnded(error) ? socket.disconnect(true) : askToRetry(socket),
-    );
+    // If the database cannot say, the job below asks again.
+    callerOf(socket).catch((error) => hasEnded(error) && socket.disconnect(true));
   });
 }
 
