@@ -1,6 +1,7 @@
 import { UPDATE_TYPES, updateForm } from '#rules/careForms';
 import { pagingQuery } from '../../platform/http/paging.js';
 import {
+  date,
   id,
   idParam,
   integer,
@@ -26,6 +27,8 @@ const updateShape = record({
   media_key: orNull(id),
   ...localTimeFields,
 });
+
+const feedShape = record({ child_name: orNull(text), date, ...pageOf(updateShape).properties });
 
 export function updateRoutes(app, ctx) {
   app.post(
@@ -54,7 +57,7 @@ export function updateRoutes(app, ctx) {
         summary: 'A booking’s updates, newest first, for its parent or the center’s staff',
         params: idParam,
         querystring: record(pagingQuery),
-        response: { 200: pageOf(updateShape) },
+        response: { 200: feedShape },
       },
     },
     ({ caller, params, query }) => listUpdates(ctx, caller, params.id, query),

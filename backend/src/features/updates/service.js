@@ -66,11 +66,12 @@ export function postUpdate(ctx, staff, bookingId, input, idempotencyKey = null) 
 
 export async function listUpdates(ctx, caller, bookingId, { limit, cursor }) {
   const [before] = readCursor(cursor, ['number']) ?? [];
-  const { timezone } = await getStay(ctx, caller, bookingId);
-  return toPage(
+  const { child_name, date, timezone } = await getStay(ctx, caller, bookingId);
+  const page = toPage(
     await findUpdates(ctx.db, bookingId, { before, limit: limit + 1 }),
     limit,
     (row) => [row.position],
     (row) => presentUpdate(row, timezone),
   );
+  return { child_name, date, ...page };
 }
