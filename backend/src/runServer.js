@@ -5,6 +5,7 @@ import { startServer } from './server.js';
 const QUERY_TIMEOUT_MS = 7000;
 // Under the 30 seconds that process managers commonly allow before they kill.
 const STOP_DEADLINE_MS = 25_000;
+const LINGER_MS = 2000;
 
 /** Resolves on the first SIGTERM or SIGINT. Repeats are ignored, since npm forwards its own. */
 const askedToStop = () =>
@@ -43,4 +44,6 @@ export async function runServer(config, { prepare, onListening } = {}) {
   } finally {
     await ctx.db.close();
   }
+  // All is done, but a log that nobody reads or a dead connection could keep the process alive.
+  setTimeout(process.exit, LINGER_MS).unref();
 }
