@@ -1,5 +1,33 @@
 // In every table an instant is a bigint of milliseconds, and a date or a time is center-local
 // text, so that both engines store and compare them alike.
+
+// Whoever changes a center or its rooms, the center gets a new revision. It is random, not counted,
+// so that a change that was rolled back shares its revision with no later one.
+const ROOM_CHANGES = Object.entries({ INSERT: 'NEW', UPDATE: 'NEW', DELETE: 'OLD' });
+
+const REVISION_TRIGGERS = {
+  postgresql: [
+    `CREATE FUNCTION revise_center() RETURNS trigger LANGUAGE plpgsql AS
+     'BEGIN NEW.revision := random(); RETURN NEW; END'`,
+    'CREATE TRIGGER revise BEFORE UPDATE ON centers FOR EACH ROW EXECUTE FUNCTION revise_center()',
+    `CREATE FUNCTION revise_owners() RETURNS trigger LANGUAGE plpgsql AS
+     'BEGIN UPDATE centers SET revision = random() WHERE id IN (SELECT center_id FROM changed);
+      RETURN NULL; END'`,
+    ...ROOM_CHANGES.map(
+      ([change, rows]) => `CREATE TRIGGER revise_on_${change} AFTER ${change} ON rooms
+        REFERENCING ${rows} TABLE AS changed EXECUTE FUNCTION revise_owners()`,
+    ),
+  ],
+  sqlite3: [
+    `CREATE TRIGGER revise AFTER UPDATE ON centers
+     BEGIN UPDATE centers SET revision = random() WHERE id = NEW.id; END`,
+    ...ROOM_CHANGES.map(
+      ([change, row]) => `CREATE TRIGGER revise_on_${change} AFTER ${change} ON rooms
+        BEGIN UPDATE centers SET revision = random() WHERE id = ${row}.center_id; END`,
+    ),
+  ],
+};
+
 export async function up(knex) {
   await knex.schema.createTable('centers', (t) => {
     t.uuid('id').primary();
@@ -24,8 +52,11 @@ export async function up(knex) {
     t.json('closed_weekdays').notNullable();
     t.json('closed_dates').notNullable();
     t.integer('cancel_hours').notNullable();
+    t.double('revision').notNullable().defaultTo(knex.raw('(random())'));
   });
-  await knex.raw('CREATE INDEX centers_on_map ON centers (lat, lng, x, y, z, id) WHERE verified');
+  await knex.raw(
+    'CREATE INDEX centers_on_map ON centers (lat, lng, x, y, z, id, revision) WHERE verified',
+  );
 
   await knex.schema.createTable('rooms', (t) => {
     t.uuid('id').primary();
@@ -42,8 +73,11 @@ export async function up(knex) {
     t.json('staff_edits').notNullable().defaultTo('[]');
     t.unique(['center_id', 'name']);
   });
+  for (const sql of REVISION_TRIGGERS[knex.client.dialect]) await knex.raw(sql);
 }
 
 export async function down(knex) {
   await knex.schema.dropTable('rooms').dropTable('centers');
+  if (knex.client.dialect === 'postgresql')
+    await knex.raw('DROP FUNCTION revise_center, revise_owners');
 }

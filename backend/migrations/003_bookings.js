@@ -1,6 +1,6 @@
 const PARTIAL_INDEXES = [
   // Counting spots reads this index alone, and it holds no history.
-  'INDEX bookings_live_by_room ON bookings (room_id, date, lapses_at, start_time, end_time) WHERE lapses_at IS NOT NULL',
+  'INDEX bookings_live_by_center ON bookings (center_id, date, lapses_at, room_id, start_time, end_time) WHERE lapses_at IS NOT NULL',
   'INDEX bookings_live_by_parent ON bookings (parent_id, lapses_at) WHERE lapses_at IS NOT NULL',
   'INDEX bookings_by_lapse ON bookings (lapses_at) WHERE lapses_at IS NOT NULL',
   'INDEX bookings_by_request ON bookings (parent_id, idempotency_key) WHERE idempotency_key IS NOT NULL',

@@ -4,24 +4,32 @@ import { LRUCache } from 'lru-cache';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toMinutes, toTime, utcDateOf } from '#rules/calendar';
 import { STEP_TIMES } from '#rules/slots';
 
-// Clocks change on a quarter hour everywhere, so one look-up serves that long.
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-const offsets = new LRUCache({ max: 20_000 });
-const frames = new LRUCache({ max: 5_000 });
+const KEPT_PER_ZONE = 1000;
 
-function remembered(cache, key, compute) {
-  if (!cache.has(key)) cache.set(key, compute());
-  return cache.get(key);
+/** Remembers what `compute(zone, key)` gives. Asking Intl takes far longer than a request may. */
+function remembered(compute) {
+  const caches = new Map();
+  return (zone, key) => {
+    if (!caches.has(zone)) caches.set(zone, new LRUCache({ max: KEPT_PER_ZONE }));
+    const cache = caches.get(zone);
+    return cache.get(key) ?? cache.set(key, compute(zone, key)).get(key);
+  };
 }
 
-const offsetMs = (zone, instant) =>
-  remembered(
-    offsets,
-    `${zone} ${Math.floor(instant / QUARTER_HOUR_MS)}`,
-    () => tzOffset(zone, new Date(instant)) * MINUTE_MS,
-  );
+// Clocks and dates change on a quarter hour everywhere, so one look-up serves that long.
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
-export const localDate = (zone, instant) => utcDateOf(instant + offsetMs(zone, instant));
+const quarterIn = remembered((zone, quarter) => {
+  const begins = quarter * QUARTER_HOUR_MS;
+  const offsetMs = tzOffset(zone, new Date(begins)) * MINUTE_MS;
+  return { offsetMs, date: utcDateOf(begins + offsetMs) };
+});
+
+const zoneAt = (zone, instant) => quarterIn(zone, Math.floor(instant / QUARTER_HOUR_MS));
+
+const offsetMs = (zone, instant) => zoneAt(zone, instant).offsetMs;
+
+export const localDate = (zone, instant) => zoneAt(zone, instant).date;
 
 /** What a wall clock in the zone shows at an instant. */
 export function localMoment(zone, instant) {
@@ -34,19 +42,18 @@ export function localMoment(zone, instant) {
  * unless the clocks change) a time is `midnight` plus its minutes. `startsAt` is the instant at
  * which the date begins.
  */
-export const dayFrame = (zone, date) =>
-  remembered(frames, `${zone} ${date}`, () => {
-    const utcMidnight = Date.parse(date);
-    const utcNoon = utcMidnight + 12 * HOUR_MS;
-    const noonOffset = offsetMs(zone, utcNoon - offsetMs(zone, utcNoon));
-    const midnight = utcMidnight - noonOffset;
-    const steady = STEP_TIMES.filter(
-      (time) => offsetMs(zone, midnight + toMinutes(time) * MINUTE_MS) === noonOffset,
-    );
-    return {
-      midnight,
-      startsAt: utcMidnight - offsetMs(zone, midnight - 2 * HOUR_MS),
-      steadyFrom: steady[0],
-      steadyUntil: steady.at(-1),
-    };
-  });
+export const dayFrame = remembered((zone, date) => {
+  const utcMidnight = Date.parse(date);
+  const utcNoon = utcMidnight + 12 * HOUR_MS;
+  const noonOffset = offsetMs(zone, utcNoon - offsetMs(zone, utcNoon));
+  const midnight = utcMidnight - noonOffset;
+  const steady = STEP_TIMES.filter(
+    (time) => offsetMs(zone, midnight + toMinutes(time) * MINUTE_MS) === noonOffset,
+  );
+  return {
+    midnight,
+    startsAt: utcMidnight - offsetMs(zone, midnight - 2 * HOUR_MS),
+    steadyFrom: steady[0],
+    steadyUntil: steady.at(-1),
+  };
+});

@@ -10,8 +10,8 @@ export const agesOn = (children, date) =>
 
 export const withSegments = (rooms, fromTime, toTime) =>
   rooms.map((room) => ({
-    ...room,
     segments: freeSegments(room.capacity, room.stays, fromTime, toTime),
+    ...room,
   }));
 
 /** Whether a request names hours or a full day. */
@@ -32,7 +32,8 @@ export function quoteAt(center, choice, ages, now) {
   const day = centerDay(center, choice.date, now);
   const slot = slotOn(day, choice);
   const rooms = withSegments(center.rooms, slot.start_time, slot.end_time);
-  return { day, slot, ...quote({ day, slot, rooms, ages }) };
+  const { refusal, seats, spots, price_cents } = quote({ day, slot, rooms, ages });
+  return { day, slot, refusal, seats, spots, price_cents };
 }
 
 /** A quote as a search shows it. For siblings the price is their total. */

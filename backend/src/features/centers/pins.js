@@ -2,8 +2,8 @@ import { findCentersInView, findCentersWithRooms } from './queries.js';
 import { isListed, readSearch, toListing } from './search.js';
 
 // How many price pins fit across and down a phone's map without touching.
-const COLUMNS = 6;
-const ROWS = 14;
+const COLUMNS = 5;
+const ROWS = 8;
 
 /** Gathers each center into the first group whose seed is within a pin's size of it. */
 function gather(centers, { south, north, west, east }) {

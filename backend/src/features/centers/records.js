@@ -1,8 +1,8 @@
 import { unitVector } from '../../platform/geo.js';
 import { toSearchText } from '../places/searchWords.js';
 
-/** A center as it is stored: its own fields, and the columns that are derived from them. */
-export const toCenterRow = (center) => ({
+/** A center's own fields and the columns derived from them. The database sets its revision. */
+export const toCenterRow = ({ revision, ...center }) => ({
   ...center,
   ...unitVector(center),
   search_text: toSearchText(

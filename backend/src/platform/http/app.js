@@ -1,31 +1,15 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { notFound } from '../errors.js';
 import { errorHandler } from './errorHandling.js';
+import { securityHeaders } from './securityHeaders.js';
 import { createValidatorCompiler } from './validation.js';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
-
-const originOf = (url) => (url ? [new URL(url).origin.replace('{s}', '*')] : []);
-
-const securityHeaders = ({ mapTileUrl, sentryDsn }) => ({
-  // Photos are shown by apps on other origins.
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-  contentSecurityPolicy: {
-    directives: {
-      'script-src': ["'self'", "'wasm-unsafe-eval'"],
-      'img-src': ["'self'", 'data:', 'blob:', ...originOf(mapTileUrl)],
-      'connect-src': ["'self'", 'data:', 'blob:', ...originOf(sentryDsn)],
-      // TLS is the proxy's job, and a phone on the same network reaches the demo without it.
-      'upgrade-insecure-requests': null,
-    },
-  },
-});
 
 // The route's pattern is logged, never the URL, which can hold a signature or a home address.
 function logRequest(request, reply, done) {
@@ -60,14 +44,14 @@ export async function createHttpApp(ctx) {
     body ? parseJson(request, body, done) : done(null, undefined),
   );
 
+  const fixedHeaders = { ...securityHeaders(config), 'cache-control': 'no-store' };
   app.addHook('onRequest', (request, reply, done) => {
     // The app counts deadlines down by this clock, not by the phone's.
-    reply.headers({ 'cache-control': 'no-store', 'x-server-time': clock.now() });
+    reply.headers(fixedHeaders).header('x-server-time', clock.now());
     done();
   });
   app.addHook('onResponse', logRequest);
 
-  await app.register(helmet, securityHeaders(config));
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['x-server-time'],
