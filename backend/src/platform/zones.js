@@ -50,9 +50,11 @@ export const dayFrame = remembered((zone, date) => {
   const steady = STEP_TIMES.filter(
     (time) => offsetMs(zone, midnight + toMinutes(time) * MINUTE_MS) === noonOffset,
   );
+  // Where the clocks go back at midnight, the night before's offset gives an hour too early.
+  const byNightBefore = utcMidnight - offsetMs(zone, midnight - 2 * HOUR_MS);
   return {
     midnight,
-    startsAt: utcMidnight - offsetMs(zone, midnight - 2 * HOUR_MS),
+    startsAt: localDate(zone, byNightBefore) === date ? byNightBefore : midnight,
     steadyFrom: steady[0],
     steadyUntil: steady.at(-1),
   };

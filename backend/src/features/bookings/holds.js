@@ -15,17 +15,10 @@ import {
   findBookableChildren,
   findBooking,
   findByIdempotencyKey,
+  findCheckout,
   findLiveStays,
   insertHold,
 } from './queries.js';
-
-// What a new row has yet to be given.
-const UNSET = Object.fromEntries(
-  [
-    ...['payment_ref', 'paid_at', 'confirmed_at', 'qr_token', 'checked_in_at', 'checked_out_at'],
-    ...['cancel_reason', 'refund_cents', 'refund_due_at'],
-  ].map((column) => [column, null]),
-);
 
 const hashOf = ({ center_id, child_ids, date, full_day, start_time, end_time }) =>
   digest(JSON.stringify([center_id, child_ids, date, Boolean(full_day), start_time, end_time]));
@@ -69,17 +62,20 @@ function admit(request, { center, liveStays }, children, now) {
   return quoted;
 }
 
-function toHold({ center, day, slot, child, seat, now }, shared) {
-  const { room, price_cents } = seat;
+/** A new booking, as `findBooking` would read it back. */
+function toHold(checkout, child, { room, price_cents }) {
+  const { center, day, slot, now } = checkout;
   return {
-    ...UNSET,
-    ...shared,
-    ...slot,
     id: randomUUID(),
+    checkout_id: checkout.id,
+    parent_id: checkout.parentId,
     child_id: child.id,
     center_id: center.id,
     room_id: room.id,
     date: day.date,
+    full_day: slot.full_day,
+    start_time: slot.start_time,
+    end_time: slot.end_time,
     starts_at: instantOn(day, slot.start_time),
     ends_at: instantOn(day, slot.end_time),
     price_cents,
@@ -90,7 +86,18 @@ function toHold({ center, day, slot, child, seat, now }, shared) {
     status: 'pending_payment',
     hold_expires_at: now + HOLD_MS,
     lapses_at: now + HOLD_MS,
+    idempotency_key: checkout.idempotencyKey,
+    request_hash: checkout.requestHash,
     created_at: now,
+    payment_ref: null,
+    paid_at: null,
+    confirmed_at: null,
+    qr_token: null,
+    checked_in_at: null,
+    checked_out_at: null,
+    cancel_reason: null,
+    refund_cents: null,
+    refund_due_at: null,
     child_name: child.name,
     enrolled: child.enrolled,
     room_name: room.name,
@@ -120,7 +127,7 @@ async function releaseReplaced(tx, ids, liveStays) {
  */
 export async function holdSpots(ctx, parentId, request, idempotencyKey = null) {
   requireSlot(request);
-  const request_hash = idempotencyKey && hashOf(request);
+  const requestHash = idempotencyKey && hashOf(request);
 
   return inTransaction(ctx, async (tx) => {
     const { db, clock } = tx;
@@ -129,12 +136,12 @@ export async function holdSpots(ctx, parentId, request, idempotencyKey = null) {
     const [, , earlier, firstFacts] = await Promise.all([
       lockParent(db, parentId),
       db.lock('centers', [request.center_id]),
-      idempotencyKey ? findByIdempotencyKey(db, parentId, idempotencyKey) : [],
+      idempotencyKey && findByIdempotencyKey(db, parentId, idempotencyKey),
       readFacts(),
     ]);
 
-    if (earlier.length > 0) {
-      if (earlier[0].request_hash === request_hash) return earlier;
+    if (earlier) {
+      if (earlier.request_hash === requestHash) return findCheckout(db, earlier.checkout_id);
       throw refused('idempotency_key_reused', 'That Idempotency-Key was used for another booking.');
     }
 
@@ -146,15 +153,9 @@ export async function holdSpots(ctx, parentId, request, idempotencyKey = null) {
     const now = clock.now();
     const { day, slot, seats } = admit(request, facts, children, now);
 
-    const shared = {
-      checkout_id: randomUUID(),
-      parent_id: parentId,
-      idempotency_key: idempotencyKey,
-      request_hash,
-    };
-    const holds = children.map((child, index) =>
-      toHold({ center, day, slot, child, seat: seats[index], now }, shared),
-    );
+    const id = randomUUID();
+    const checkout = { id, parentId, idempotencyKey, requestHash, center, day, slot, now };
+    const holds = children.map((child, index) => toHold(checkout, child, seats[index]));
     await Promise.all(holds.map((hold) => insertHold(db, hold)));
     announceSpots(tx, center.id);
     return holds;

@@ -18,7 +18,23 @@ export function presentBooking(row, now) {
   const deadline = cancelUntil(row);
   const { timezone } = row;
   return {
-    ...row,
+    id: row.id,
+    checkout_id: row.checkout_id,
+    child_id: row.child_id,
+    child_name: row.child_name,
+    center_id: row.center_id,
+    room_id: row.room_id,
+    room_name: row.room_name,
+    date: row.date,
+    full_day: row.full_day,
+    start_time: row.start_time,
+    end_time: row.end_time,
+    price_cents: row.price_cents,
+    price_hour_cents: row.price_hour_cents,
+    price_day_cents: row.price_day_cents,
+    currency: row.currency,
+    cancel_hours: row.cancel_hours,
+    payment_ref: row.payment_ref,
     status,
     cancel_reason: status === 'cancelled' ? (row.cancel_reason ?? 'hold_expired') : null,
     center: {

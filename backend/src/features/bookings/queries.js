@@ -21,8 +21,9 @@ export const findCheckout = (db, checkout_id) =>
   });
 
 export const findByIdempotencyKey = (db, parent_id, key) =>
-  db.all(
-    `${DETAILED} WHERE b.parent_id = :parent_id AND b.idempotency_key = :key ORDER BY ch.created_at, ch.id`,
+  db.get(
+    `SELECT checkout_id, request_hash FROM bookings
+     WHERE parent_id = :parent_id AND idempotency_key = :key`,
     { parent_id, key },
   );
 
@@ -81,7 +82,7 @@ const INSERT_HOLD = insertSql('bookings', [
   ...['status', 'lapses_at', 'hold_expires_at', 'idempotency_key', 'request_hash', 'created_at'],
 ]);
 
-export const insertHold = (db, booking) => db.run(INSERT_HOLD, booking);
+export const insertHold = (db, booking) => db.runLast(INSERT_HOLD, booking);
 
 export const updateBooking = (db, id, changes) =>
   db.run(table('bookings').where({ id }).update(changes));

@@ -20,7 +20,7 @@ async function runMigrations(migrator, lockSql) {
 const openEngine = async ({ databaseUrl, sqliteFile, queryTimeoutMs }, log) =>
   databaseUrl
     ? (await import('./postgres.js')).openPostgres(databaseUrl, queryTimeoutMs, log)
-    : (await import('./sqlite.js')).openSqlite(sqliteFile);
+    : (await import('./sqlite.js')).openSqlite(sqliteFile, queryTimeoutMs);
 
 /** Runs `work` with a transaction's `db`, and gives its result with what it left for the end. */
 async function runTransaction(work, execute, { lockClause }) {
@@ -65,8 +65,10 @@ export async function openDatabase(config, log) {
   const engine = await openEngine(config, log);
   await engine.migrate(runMigrations);
 
+  const methods = queryMethods(engine.execute);
   return {
-    ...queryMethods(engine.execute),
+    ...methods,
+    runLast: methods.run,
     engine,
     close: engine.close,
     afterCommit: (action) => action(),

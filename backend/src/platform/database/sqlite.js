@@ -39,8 +39,8 @@ function prepare(connection, text) {
 }
 
 // SQLite's own wait would block the event loop while the operator's command is writing.
-async function whenNotBusy(attempt) {
-  const deadline = performance.now() + BUSY_WAIT_MS;
+async function retryWhileBusy(waitMs, attempt) {
+  const deadline = performance.now() + waitMs;
   for (;;) {
     try {
       return await attempt();
@@ -52,7 +52,8 @@ async function whenNotBusy(attempt) {
 }
 
 /** One connection, used by one transaction or lone read at a time. */
-export async function openSqlite(file) {
+export async function openSqlite(file, waitMs = BUSY_WAIT_MS) {
+  const whenNotBusy = (attempt) => retryWhileBusy(waitMs, attempt);
   if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const connection = new Sqlite(file, { timeout: BUSY_WAIT_MS });
   await whenNotBusy(() => connection.pragma('journal_mode = WAL'));
@@ -140,7 +141,6 @@ export async function openSqlite(file) {
     isOutage: ({ code }) => /^SQLITE_(BUSY|FULL|IOERR|CANTOPEN)/.test(code),
     /** Empties the write-ahead log, where deleted text would otherwise linger. */
     forgetDeleted: () => inTurn(() => connection.pragma('wal_checkpoint(TRUNCATE)')),
-    backup: (destination) => connection.backup(destination),
     close: () => turns.runExclusive(() => connection.close()),
   };
 }
