@@ -1,8 +1,9 @@
 // A command's result goes to standard output. Questions, progress and notes go to standard error.
 import { createInterface } from 'node:readline';
 
-export const counted = (count, noun) =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+export const figure = (number) => number.toLocaleString('en-US');
+
+export const counted = (count, noun) => `${figure(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 export const money = (cents, currency) =>
   (cents / 100).toLocaleString('en-US', { style: 'currency', currency });
@@ -34,7 +35,7 @@ export function progress(label, total) {
     done += count;
     if (performance.now() - reportedAt < PROGRESS_EVERY_MS) return;
     reportedAt = performance.now();
-    tell(`${label}: ${done.toLocaleString('en-US')} of ${total.toLocaleString('en-US')}`);
+    tell(`${label}: ${figure(done)} of ${figure(total)}`);
   };
 }
 

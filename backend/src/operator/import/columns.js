@@ -16,7 +16,7 @@ export const CENTER_COLUMNS = {
   address: required(read.text(LONGEST_TEXT)),
   city: optional(read.text(LONGEST_TEXT), ''),
   state: optional(read.text(LONGEST_TEXT), ''),
-  postcode: optional(read.text(20), '', { aliases: ['postal_code', 'zip', 'zip_code'] }),
+  postcode: optional(read.postcode, '', { aliases: ['postal_code', 'zip', 'zip_code'] }),
   phone: optional(read.text(LIMITS.phoneLength), ''),
   lat: required(read.degrees, { aliases: ['latitude'] }),
   lng: required(read.degrees, { aliases: ['longitude', 'lon'] }),

@@ -1,4 +1,4 @@
-import { counted, tell } from '../terminal.js';
+import { counted, figure, tell } from '../terminal.js';
 import { readListings } from './listings.js';
 import { refuseIfAny } from './problems.js';
 import { readSheet } from './sheet.js';
@@ -7,7 +7,7 @@ import { storeListings } from './storing.js';
 function tally(merged, noun) {
   const added = merged.filter(({ stored }) => !stored).length;
   const updated = merged.filter(({ isChanged }) => isChanged).length - added;
-  return `${counted(merged.length, noun)} (${added} new, ${updated} changed)`;
+  return `${counted(merged.length, noun)} (${figure(added)} new, ${figure(updated)} changed)`;
 }
 
 function summarize(merges) {

@@ -5,6 +5,9 @@ import { CENTER_COLUMNS, ROOM_COLUMNS } from './columns.js';
 import { roomKey } from './listings.js';
 import { quoted } from './problems.js';
 
+const differs = (merged, stored) =>
+  !stored || Object.keys(merged).some((key) => String(merged[key]) !== String(stored[key]));
+
 function mergeCenter({ values }, stored) {
   const center = { id: randomUUID(), verified: false, closed_dates: [], ...stored };
   for (const [column, { blank }] of Object.entries(CENTER_COLUMNS)) {
@@ -13,17 +16,18 @@ function mergeCenter({ values }, stored) {
   return center;
 }
 
-function mergeRoom({ name, values }, center, stored, { force, currency }) {
+function mergeRoom({ row, cells, name, values }, center, stored, { force, currency }) {
   const { age_group } = values;
   const group = AGE_GROUPS[age_group];
-  const band = { ...(stored?.age_group === age_group ? stored : group), ...values };
+  const earlier = stored?.age_group === age_group ? stored : group;
+  const months = (column) => (column in values ? values : earlier)[column] ?? group[column];
   const room = {
     id: stored?.id ?? randomUUID(),
     center_id: center.id,
     name,
     age_group,
-    min_months: band.min_months ?? group.min_months,
-    max_months: band.max_months ?? group.max_months,
+    min_months: months('min_months'),
+    max_months: months('max_months'),
     capacity: values.capacity,
     price_hour_cents: values.price_hour,
     price_day_cents: values.price_day,
@@ -32,7 +36,8 @@ function mergeRoom({ name, values }, center, stored, { force, currency }) {
   };
   const kept = room.staff_edits.filter((column) => room[column] !== stored[column]);
   for (const column of kept) room[column] = stored[column];
-  return { room, keepsStaffEdits: kept.length > 0 };
+  const isChanged = differs(room, stored);
+  return { row, cells, room, stored, isChanged, keepsStaffEdits: kept.length > 0 };
 }
 
 const symbols = new Map();
@@ -72,9 +77,6 @@ function roomProblems({ row, cells, room, stored, keepsStaffEdits }, centerCurre
   return problems;
 }
 
-const differs = (merged, stored) =>
-  !stored || Object.keys(merged).some((key) => String(merged[key]) !== String(stored[key]));
-
 /**
  * @returns `{row, center, stored, isChanged, rooms, unlisted, problems}`, where each of `rooms` is
  *   `{row, room, stored, isChanged, keepsStaffEdits}` and `unlisted` are stored rooms that the
@@ -85,8 +87,7 @@ export function mergeListing(listing, stored, storedRooms, { force }) {
   const currency = storedRooms[0]?.currency ?? ROOM_COLUMNS.currency.blank;
   const rooms = [...listing.rooms].map(([key, entry]) => {
     const storedRoom = storedRooms.find(({ name }) => roomKey(name) === key);
-    const merged = mergeRoom(entry, center, storedRoom, { force, currency });
-    return { ...entry, ...merged, stored: storedRoom, isChanged: differs(merged.room, storedRoom) };
+    return mergeRoom(entry, center, storedRoom, { force, currency });
   });
   const unlisted = storedRooms.filter(({ name }) => !listing.rooms.has(roomKey(name)));
   const centerCurrency = (unlisted[0] ?? rooms[0].room).currency;

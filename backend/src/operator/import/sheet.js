@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { figure } from '../terminal.js';
 import { COLUMNS } from './columns.js';
 import { refuseIfAny } from './problems.js';
 import { lettersOf } from './values.js';
@@ -10,6 +11,7 @@ import { lettersOf } from './values.js';
 const MOST_MEGABYTES = 50;
 const MOST_ROWS = 200_000;
 const HEADER_WITHIN_LINES = 50;
+const SAMPLE_BYTES = 2 ** 16;
 
 const REQUIRED = Object.keys(COLUMNS).filter((column) => COLUMNS[column].isRequired);
 
@@ -20,6 +22,15 @@ const tidy = (cell) =>
     .trim()
     .normalize();
 
+/** chardet is slow, so it reads only around the first byte that is not ASCII. */
+function encodingOf(bytes) {
+  const telling = bytes.findIndex((byte) => byte > 0x7f);
+  const sample = bytes.subarray(Math.max(telling - SAMPLE_BYTES, 0), telling + SAMPLE_BYTES);
+  // It lists UTF-8 only for bytes that fit it, yet ranks it below Latin-1 in English prose.
+  const names = chardet.analyse(sample).map(({ name }) => name);
+  return names.includes('UTF-8') ? 'UTF-8' : names[0];
+}
+
 async function readLines(file) {
   const stats = await stat(file).catch(() => null);
   if (!stats || stats.isDirectory()) throw new Error(`There is no file at ${file}.`);
@@ -27,7 +38,9 @@ async function readLines(file) {
     throw new Error(`${file} is over ${MOST_MEGABYTES} MB. Split it, and import each part.`);
   }
   const bytes = await readFile(file);
-  return iconv.decode(bytes, chardet.detect(bytes) ?? 'utf8').split(/\r*\n|\r/);
+  const encoding = encodingOf(bytes);
+  if (!iconv.encodingExists(encoding)) throw new Error(`${file} is not text. Save it as CSV.`);
+  return iconv.decode(bytes, encoding).split(/\r*\n|\r/);
 }
 
 /** Where each known column stands among some headings. Its own name goes before an alias. */
@@ -101,8 +114,7 @@ export async function readSheet(file) {
 
   if (rows.length + problems.length === 0) throw new Error(`${file} has no rows under its header.`);
   if (rows.length > MOST_ROWS) {
-    const most = MOST_ROWS.toLocaleString('en-US');
-    throw new Error(`${file} has over ${most} rows. Split it, and import each part.`);
+    throw new Error(`${file} has over ${figure(MOST_ROWS)} rows. Split it, and import each part.`);
   }
   return { rows, problems };
 }

@@ -25,6 +25,13 @@ export function licenceNo(cell) {
   return text(64)(cell);
 }
 
+export function postcode(cell) {
+  if (/^\d+[.,]\d/.test(cell)) {
+    throw new BadValue('was saved as a number. Format the column as text, and retype it.');
+  }
+  return text(20)(cell);
+}
+
 export const wholeNumber = (min, max) => (cell) => {
   const number = Number(/^(\d+)([.,]0{1,2})?$/.exec(cell)?.[1]);
   if (number >= min && number <= max) return number;
