@@ -33,7 +33,7 @@ export const databaseRestarts = {
       rig.postgres.halt();
       return rig.postgres.start;
     });
-    return `${times} crashes of PostgreSQL, after each of which requests and events flowed again`;
+    return `${times} × a crash of PostgreSQL, after which requests and events flowed again`;
   },
 };
 
@@ -60,6 +60,6 @@ export const databaseStalls = {
   async run(rig, { times }) {
     await weather(rig, times, rig.postgres ? await silentNetwork(rig) : stuckWriter(rig));
     const cause = rig.postgres ? 'a network that loses every byte' : 'a stuck writer';
-    return `${times} stalls by ${cause}, after each of which requests and events flowed again`;
+    return `${times} × ${cause}, after which requests and events flowed again`;
   },
 };

@@ -33,6 +33,6 @@ export const gatewayTroubles = {
 
     await traffic.flows();
     await traffic.stop();
-    return `${troubles.length} spells of a gateway that hangs or fails, answered as "pending"`;
+    return `${troubles.length} × a gateway that hangs or fails, answered as "pending"`;
   },
 };

@@ -55,6 +55,6 @@ export const reconnections = {
 
     await traffic.stop();
     const seconds = (slowestMs / 1000).toFixed(1);
-    return `${waves} waves of ${sockets.length} sockets onto new processes, all back within ${seconds} s and hearing events`;
+    return `${waves} × ${sockets.length} sockets onto new processes, all back within ${seconds} s and hearing events`;
   },
 };

@@ -48,6 +48,6 @@ export const shutdowns = {
 
     await traffic.flows();
     await traffic.stop();
-    return `${times} SIGTERMs under load, each finishing ${PAYERS} payments in flight and exiting with 0`;
+    return `${times} × SIGTERM under load, finishing ${PAYERS} payments in flight and exiting with 0`;
   },
 };

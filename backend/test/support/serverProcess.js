@@ -18,7 +18,7 @@ export async function startServerProcess(settings, logFolder = settings.DATA_DIR
   closeSync(output);
 
   const readLog = () => readFileSync(logFile, 'utf8');
-  const exited = once(child, 'exit').then(([code, signal]) => signal ?? code);
+  const exited = once(child, 'close').then(([code, signal]) => signal ?? code);
   const nextMessage = () =>
     Promise.race([
       once(child, 'message').then(([message]) => message),
