@@ -46,7 +46,7 @@ const passwordOf = (min, missing) =>
     .test({
       name: 'length',
       message: PASSWORD_RULE,
-      params: { max: LIMITS.passwordMax },
+      params: { min, max: LIMITS.passwordMax },
       test(password) {
         const { length } = [...(password ?? '')];
         return length === 0 || (length >= min && length <= LIMITS.passwordMax);

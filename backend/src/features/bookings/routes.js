@@ -78,7 +78,11 @@ export function bookingRoutes(app, ctx) {
       },
     },
     async (request, reply) => {
-      const bookings = await hold(request, request.body.child_ids);
+      const { child_ids } = request.body;
+      const held = await hold(request, child_ids);
+      const bookings = held.toSorted(
+        (a, b) => child_ids.indexOf(a.child_id) - child_ids.indexOf(b.child_id),
+      );
       return reply.code(201).send(presentCheckout(bookings, ctx.clock.now()));
     },
   );

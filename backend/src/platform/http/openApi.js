@@ -16,7 +16,13 @@ const errorShape = record(
   ['error'],
 );
 
-/** The routes' own description, with the error that any of them can answer. */
+/** OpenAPI 3.0 writes an exclusive bound as a flag beside the minimum. */
+const inOpenApiDialect = (key, value) =>
+  typeof value?.exclusiveMinimum === 'number'
+    ? { ...value, minimum: value.exclusiveMinimum, exclusiveMinimum: true }
+    : value;
+
+/** The routes' own description as JSON, with the error that any of them can answer. */
 export function describeApi(app) {
   const api = app.swagger();
   api.components.responses = {
@@ -28,5 +34,5 @@ export function describeApi(app) {
   for (const operation of Object.values(api.paths).flatMap(Object.values)) {
     operation.responses.default = { $ref: '#/components/responses/Error' };
   }
-  return api;
+  return JSON.stringify(api, inOpenApiDialect);
 }

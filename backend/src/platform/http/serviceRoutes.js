@@ -20,7 +20,9 @@ export function serviceRoutes(app, ctx) {
     },
   );
 
-  app.get('/openapi.json', { config, schema: { hide: true } }, async () => describeApi(app));
+  app.get('/openapi.json', { config, schema: { hide: true } }, (request, reply) =>
+    reply.type('application/json').send(describeApi(app)),
+  );
 
   app.get(
     '/config',

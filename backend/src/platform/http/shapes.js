@@ -41,7 +41,11 @@ export const line = (maxLength) => formatted('printable', maxLength);
 export const oneOf = (values) => ({ type: 'string', enum: values });
 export const orNull = (shape) => ({ ...shape, nullable: true });
 export const listOf = (items, limits) => ({ type: 'array', items, ...limits });
-export const record = (properties, required = []) => ({ type: 'object', properties, required });
+export const record = (properties, required) => ({
+  type: 'object',
+  properties,
+  ...(required?.length && { required }),
+});
 export const pageOf = (items) => record({ items: listOf(items), next_cursor: orNull(text) });
 
 export const idParam = record({ id }, ['id']);
@@ -51,9 +55,12 @@ export const noContent = { 204: { type: 'null', description: 'Done' } };
 export const toInstant = (ms) => (ms === null ? null : new Date(ms).toISOString());
 
 /** A form's limits are only told here, so that its own words are the ones that refuse. */
-function describeLimits({ type, tests, oneOf: values }) {
+function describeLimits({ type, tests, optional, oneOf: values }) {
   if (values.length > 0) return `One of: ${values.join(', ')}`;
-  const { min, max } = Object.assign({}, ...tests.map((test) => test.params));
+  const { min = optional ? undefined : 1, max } = Object.assign(
+    {},
+    ...tests.map((test) => test.params),
+  );
   if (max === undefined) return undefined;
   const range = min === undefined ? `At most ${max}` : `From ${min} to ${max}`;
   return range + ({ string: ' characters', array: ' items' }[type] ?? '');

@@ -21,7 +21,8 @@ function describe({ keyword, params, instancePath, message }) {
 
 /** Fastify's validator compiler. A body's types are taken as sent; a URL's are converted. */
 export function createValidatorCompiler() {
-  const strict = createAjv();
+  // No handler sees a field that its route does not name. One called toString would crash a form.
+  const strict = createAjv({ removeAdditional: 'all' });
   // With strict numbers, the text "Infinity" is converted and then skips every bound.
   const converting = createAjv({ coerceTypes: 'array', strictNumbers: false });
 
