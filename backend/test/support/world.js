@@ -47,7 +47,15 @@ export async function startWorld({ env, config, log, live = false } = {}) {
   const clock = createTestClock(live);
   const ctx = await openContext({ ...readConfig(settings), ...config }, { clock, log });
   const serve = () => startServer(ctx, { jobs: live ? JOBS : [] });
-  let server = await serve();
+  async function removeData() {
+    await ctx.db.close();
+    await database.drop();
+    await rm(dataDir, { recursive: true, force: true });
+  }
+  let server = await serve().catch(async (error) => {
+    await removeData();
+    throw error;
+  });
   const { url } = server;
   const sockets = [];
 
@@ -101,9 +109,7 @@ export async function startWorld({ env, config, log, live = false } = {}) {
     async stop() {
       for (const socket of sockets) socket.close();
       await server.close();
-      await ctx.db.close();
-      await database.drop();
-      await rm(dataDir, { recursive: true, force: true });
+      await removeData();
     },
   };
 }
