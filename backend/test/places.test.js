@@ -14,6 +14,9 @@ for (const [name, address, city, state, postcode, lat, lng, verified = true] of 
   ['Niños Felices', '9 Calle Peña', 'San José', 'CA', '95112', 37, -122],
   ['Harbor Tots', '3 Dock Lane', 'Portland', 'ME', '04101', 43, -70],
   ['Rose Tots', '4 River Drive', 'Portland', 'OR', '97201', 45, -123],
+  ['Apple', '100 K St', 'Salem', 'MA', '01970', 42, -60],
+  ['Pear', '900 K St', 'Salem', 'MA', '01970', 42, -60],
+  ['Kiddie', '800 F St', 'Salem', 'MA', '01970', 42, -60],
   ['Hidden', '5 Secret Way', 'Nowhere', 'KS', '66002', 39, -95, false],
 ]) {
   await world.addCenter({ name, address, city, state, postcode, lat, lng, verified });
@@ -69,6 +72,10 @@ test('a home address is placed on its street, or else in its postcode or its tow
   await assertFirst('Portland, OR', '8 Washington Street, Portland, OR');
 });
 
+test('on a street with several centers, the nearest house number comes first', async () => {
+  await assertFirst('Pear, 900 K St, Salem', '800 K Street', '800 K St, Salem, MA 01999');
+});
+
 test('text that names no verified center’s place finds nothing', async () => {
   const typed = [
     'Hidden',
@@ -87,7 +94,7 @@ test('a visitor far from any center is given the nearest cities that have some',
   const { items } = await parent.ok.get('/places/cities?lat=41&lng=-104');
   assert.deepEqual(
     items.map(({ label, centers }) => `${label} ${centers}`),
-    ['Portland, OR 1', 'San José, CA 1', 'Washington, DC 3', 'Portland, ME 1'],
+    ['Portland, OR 1', 'San José, CA 1', 'Washington, DC 3', 'Portland, ME 1', 'Salem, MA 3'],
   );
 });
 

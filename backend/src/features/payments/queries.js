@@ -15,7 +15,8 @@ export const findSuccessor = (db, hold) =>
   db.get(
     `SELECT id FROM bookings
      WHERE lapses_at IS NOT NULL AND COALESCE(confirmed_at, created_at) >= :hold_expires_at
-       AND ((room_id = :room_id AND date = :date) OR (parent_id = :parent_id AND child_id = :child_id))
+       AND ((center_id = :center_id AND date = :date AND room_id = :room_id)
+         OR (parent_id = :parent_id AND child_id = :child_id))
      LIMIT 1`,
     hold,
   );

@@ -9,9 +9,11 @@ export function findCentersByWords(db, words) {
     .select('name', 'address', 'city', 'state', 'postcode', 'lat', 'lng')
     .whereRaw('verified')
     .limit(MOST_MATCHES);
-  for (const word of words) {
+  for (const [index, word] of words.entries()) {
+    // The K of "K Street" is not the start of Kiddie, but a last word may still be being typed.
+    const isWhole = index < words.length - 1 && /^(.{1,2}|\d+)$/.test(word);
     query.whereRaw('(search_text LIKE ? OR search_text LIKE ?)', [
-      `% ${word}%`,
+      isWhole ? `% ${word} %` : `% ${word}%`,
       `% ${shortForm(word)} %`,
     ]);
   }

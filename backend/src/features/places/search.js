@@ -12,6 +12,8 @@ const FLAT = /(\b(apt|apartment|unit|suite|ste)\b\.?|#) *#?\w+/gi;
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
+const houseNumberOf = (address) => Number(/^(\d{1,6})[a-z]?,? +\S/i.exec(address)?.[1] ?? 0);
+
 const cityLabel = ({ city, state }) => joined([city, state], ', ');
 
 /** Groups the centers under each label that the words name, placed at the group's middle. */
@@ -29,16 +31,21 @@ function areasNamedBy(words, centers, labelOf) {
     .map(([label, members]) => ({ label, lat: mean(members, 'lat'), lng: mean(members, 'lng') }));
 }
 
-function toPlaces(words, centers) {
+function toPlaces(words, centers, text) {
   const cities = areasNamedBy(words, centers, cityLabel);
   const postcodes = areasNamedBy(words, centers, (c) => joined([cityLabel(c), c.postcode], ' '));
+  // A long street crosses a city, so the nearest house number comes first.
+  const doorsAway = ({ address }) => Math.abs(houseNumberOf(address) - houseNumberOf(text));
   const addresses = centers
+    .sort(
+      (a, b) =>
+        (houseNumberOf(text) && doorsAway(a) - doorsAway(b)) || a.name.localeCompare(b.name),
+    )
     .map(({ name, address, city, lat, lng }) => ({
       label: joined([name, address, city], ', '),
       lat,
       lng,
-    }))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    }));
   return [...(cities.length > 0 ? cities : postcodes), ...addresses];
 }
 
@@ -46,9 +53,9 @@ function toPlaces(words, centers) {
 function readings(text) {
   const words = wordsOf(text).slice(0, MOST_WORDS);
   const postcode = [...text.matchAll(POSTCODE)].at(-1)?.[1];
-  const hasHouseNumber = /^\d+[a-z]?,? +\S/i.test(text);
-  const street = hasHouseNumber ? wordsOf(text.replace(FLAT, '')).slice(1, MOST_WORDS) : [];
-  return [words, street, postcode ? [postcode] : []];
+  const street = houseNumberOf(text) ? wordsOf(text.replace(FLAT, '')).slice(1, MOST_WORDS) : [];
+  if (!postcode) return [words, street];
+  return [words, street, [postcode], street.filter((word) => word !== postcode)];
 }
 
 const phraseOf = (text) => ` ${wordsOf(text).map(shortForm).join(' ')} `;
@@ -67,7 +74,7 @@ export async function searchPlaces({ db }, typed) {
   const text = typed.trim();
   for (const words of readings(text)) {
     const centers = words.length > 0 ? await findCentersByWords(db, words) : [];
-    if (centers.length > 0) return toPlaces(words, centers);
+    if (centers.length > 0) return toPlaces(words, centers, text);
   }
   return citiesNamedIn(db, text);
 }
