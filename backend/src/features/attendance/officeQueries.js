@@ -8,11 +8,12 @@ export const findRooms = (db, center_id) =>
 export const updateRoom = (db, id, changes) => db.run(table('rooms').where({ id }).update(changes));
 
 /** A room's live bookings by date, without the unpaid holds that staff never see. */
-export const findPaidStays = (db, room_id, now) =>
+export const findPaidStays = (db, { id: room_id, center_id }, now) =>
   db.all(
     `SELECT date, start_time, end_time FROM bookings
-     WHERE room_id = :room_id AND lapses_at > :now AND confirmed_at IS NOT NULL ORDER BY date`,
-    { room_id, now },
+     WHERE center_id = :center_id AND room_id = :room_id AND lapses_at > :now
+       AND confirmed_at IS NOT NULL ORDER BY date`,
+    { center_id, room_id, now },
   );
 
 export const findSignedEnrollment = (db, id, center_id) =>

@@ -15,7 +15,7 @@ async function withOverflow({ db, clock }, room, timezone) {
   const now = clock.now();
   const local = localMoment(timezone, now);
   const staysByDate = new Map();
-  for (const stay of await findPaidStays(db, room.id, now)) {
+  for (const stay of await findPaidStays(db, room, now)) {
     if (!staysByDate.has(stay.date)) staysByDate.set(stay.date, []);
     staysByDate.get(stay.date).push(stay);
   }

@@ -63,7 +63,11 @@ export const safetyCardShape = record({
   handovers: listOf(handoverShape),
 });
 
-export const revision = { ...text, description: 'Changes whenever the parent changes an answer' };
+export const revision = {
+  ...text,
+  maxLength: 100,
+  description: 'Changes whenever the parent changes an answer',
+};
 
 export const staffEnrollmentShape = record({
   ...enrollmentShape.properties,

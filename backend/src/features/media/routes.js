@@ -17,6 +17,7 @@ import { openUpload, UPLOAD_LIMITS } from './uploads.js';
 const config = { access: 'any' };
 const photoShape = record({ key: id });
 const keyParam = record({ key: id }, ['key']);
+const linkPart = { ...text, maxLength: 100 };
 
 // Staff post photos all day. A parent only sets each child's picture.
 const parentsUploads = {
@@ -55,7 +56,7 @@ export async function mediaRoutes(app, ctx) {
       config,
       schema: {
         summary: 'A link to a photo that needs no session and lasts 15 minutes',
-        params: record({ key: text }, ['key']),
+        params: record({ key: linkPart }, ['key']),
         response: { 200: record({ url: text, expires_at: instant }) },
       },
     },
@@ -70,7 +71,7 @@ export async function mediaRoutes(app, ctx) {
       schema: {
         summary: 'The JPEG behind a link',
         params: keyParam,
-        querystring: record({ expires: text, signature: text }),
+        querystring: record({ expires: linkPart, signature: linkPart }),
       },
     },
     async ({ params, query }, reply) => {
