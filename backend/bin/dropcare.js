@@ -166,6 +166,9 @@ program
   .option(...YES)
   .action(withConfig('backups', 'restore'));
 
+// Whatever a command writes can hold children's medical data.
+process.umask(0o077);
+
 // A reader such as `head` may leave before the output ends.
 process.stdout.on('error', (error) => {
   if (error.code !== 'EPIPE') throw error;

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { upload } from './support/careDay.js';
@@ -32,6 +32,7 @@ describe('on SQLite', { skip: onPostgres }, () => {
     const DATA_DIR = join(await scratchFolder(t), 'new');
     assert.equal((await runCommand({ DATA_DIR }, ['restore', folder])).code, 0);
 
+    assert.equal((await stat(join(DATA_DIR, 'dropcare.sqlite'))).mode & 0o777, 0o600);
     const restored = await worldFor(t, { env: { DATA_DIR } });
     restored.clock.set(Date.now());
     const client = createClient(restored.url, parent.token);

@@ -1,6 +1,6 @@
 // A backup is a folder laid out like DATA_DIR: the SQLite file, and the photos that it names.
 import { existsSync } from 'node:fs';
-import { chmod, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -11,7 +11,6 @@ import { counted, progress, requireConsent, tell } from './terminal.js';
 const SNAPSHOT_TRIES = 3;
 const BUSY_TRIES = 150;
 const BUSY_RETRY_MS = 100;
-const PRIVATE_FOLDER = { recursive: true, mode: 0o700 };
 
 function layoutIn(folder, { databaseUrl, sqliteFile, mediaDir }) {
   if (databaseUrl) {
@@ -61,7 +60,7 @@ const filesIn = async (folder) => (existsSync(folder) ? readdir(folder) : []);
 
 /** Copies the photos that `to` lacks, since one never changes. Gives those that `from` lacks too. */
 async function copyPhotos(names, from, to) {
-  await mkdir(to, PRIVATE_FOLDER);
+  await mkdir(to, { recursive: true });
   const present = new Set(await readdir(to));
   const advance = progress('Copying photos', names.length);
   const missing = [];
@@ -73,7 +72,7 @@ async function copyPhotos(names, from, to) {
       missing.push(name);
     });
     if (!bytes) continue;
-    await writeFile(join(to, `${name}.partial`), bytes, { mode: 0o600, flush: true });
+    await writeFile(join(to, `${name}.partial`), bytes, { flush: true });
     await rename(join(to, `${name}.partial`), join(to, name));
   }
   return missing;
@@ -96,7 +95,7 @@ export async function backup(config, folder) {
   if ((await filesIn(folder)).length > 0) {
     throw new Error(`${folder} is not empty. Name a new folder for each backup.`);
   }
-  await mkdir(folder, PRIVATE_FOLDER);
+  await mkdir(folder, { recursive: true });
 
   // The database gets its name last, so that a backup which was cut short cannot be restored.
   const snapshot = `${target.sqliteFile}.partial`;
@@ -105,7 +104,6 @@ export async function backup(config, folder) {
   for (let tries = 0; tries < SNAPSHOT_TRIES && missing?.length !== 0; tries++) {
     await rm(snapshot, { force: true });
     await withFile(config.sqliteFile, (live) => live.prepare('VACUUM INTO ?').run(snapshot));
-    await chmod(snapshot, 0o600);
     contents = await inspect(snapshot);
     if (!contents) throw new Error('The copy failed its integrity check.');
     missing = await copyPhotos(contents.photos, config.mediaDir, target.mediaDir);
