@@ -1,0 +1,3 @@
+export const toFilePart = async (uri) => (await fetch(uri)).blob();
+
+export const discardCopy = (uri) => URL.revokeObjectURL(uri);
