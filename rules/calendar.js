@@ -9,7 +9,21 @@ export const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 /** The date on which an instant falls in UTC. */
 export const utcDateOf = (instant) => new Date(instant).toISOString().slice(0, 10);
 
-export const dateParts = (date) => date.split('-').map(Number);
+// A search reads thousands of dates and times, and this is many times quicker than slicing them.
+const ZERO = '0'.charCodeAt(0);
+const pairAt = (text, at) => (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO;
+
+export const dateParts = (date) => [
+  pairAt(date, 0) * 100 + pairAt(date, 2),
+  pairAt(date, 5),
+  pairAt(date, 8),
+];
+
+/** Days since 1970-01-01, which was a Thursday. */
+function dayNumber(date) {
+  const [year, month, day] = dateParts(date);
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+}
 
 export const daysInMonth = (year, month) => new Date(Date.UTC(year, month, 0)).getUTCDate();
 
@@ -19,13 +33,13 @@ export function isCalendarDate(text) {
   return month >= 1 && month <= 12 && day >= 1 && day <= daysInMonth(year, month);
 }
 
-export const addDays = (date, days) => utcDateOf(Date.parse(date) + days * DAY_MS);
+export const addDays = (date, days) => utcDateOf((dayNumber(date) + days) * DAY_MS);
 
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const daysBetween = (from, to) => dayNumber(to) - dayNumber(from);
 
-export const weekdayOf = (date) => WEEKDAYS[new Date(date).getUTCDay()];
+export const weekdayOf = (date) => WEEKDAYS.at((dayNumber(date) + 4) % 7);
 
-export const toMinutes = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+export const toMinutes = (time) => pairAt(time, 0) * 60 + pairAt(time, 3);
 
 const twoDigits = (number) => String(number).padStart(2, '0');
 

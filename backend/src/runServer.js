@@ -1,4 +1,5 @@
 import { openContext } from './platform/context.js';
+import { keepHeapSmall } from './platform/heap.js';
 import { startServer } from './server.js';
 
 // With the wait for a connection, this stays under the 15 seconds for which the app waits.
@@ -23,6 +24,7 @@ function die(log, details, message) {
  * @param options.onListening called with the address and the context
  */
 export async function runServer(config, { prepare, onListening } = {}) {
+  keepHeapSmall();
   const ctx = await openContext({ ...config, queryTimeoutMs: QUERY_TIMEOUT_MS });
   const { log } = ctx;
   // Node's own report would print the row that a driver attaches to its error.

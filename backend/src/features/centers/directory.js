@@ -16,15 +16,22 @@ const ROOMS = `
     price_day_cents, currency
   FROM rooms WHERE center_id = ANY(:ids) ORDER BY min_months, max_months, price_hour_cents, name`;
 
+// Parsed JSON shares its short strings and lies together in memory, so it is smaller and quicker.
+const compact = (value) => JSON.parse(JSON.stringify(value));
+
+/** The null fields are for a request's copy to fill in, which is far quicker than adding them. */
 async function load(db, ids) {
   // In this order, so that the rooms are never older than the revision they are kept under.
   const rows = await db.all(CENTERS, { ids });
   const rooms = await db.all(ROOMS, { ids });
 
-  const centers = new Map(rows.map((row) => [row.id, { rooms: [], nearness: undefined, ...row }]));
-  for (const room of rooms) centers.get(room.center_id).rooms.push({ stays: null, ...room });
-  for (const center of centers.values()) kept.set(center.id, center);
-  return centers;
+  const roomsOf = new Map(ids.map((id) => [id, []]));
+  for (const room of rooms) roomsOf.get(room.center_id).push({ ...room, stays: null });
+  const centers = rows.map((row) =>
+    compact({ ...row, rooms: roomsOf.get(row.id), nearness: null }),
+  );
+  for (const center of centers) kept.set(center.id, center);
+  return new Map(centers.map((center) => [center.id, center]));
 }
 
 /**

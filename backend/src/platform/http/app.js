@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import fastJson from 'fast-json-stringify';
 import Fastify, { LogController } from 'fastify';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { notFound } from '../errors.js';
@@ -19,6 +20,12 @@ function logRequest(request, reply, done) {
   done();
 }
 
+// Compiled on first use, which keeps the start of the server short.
+function compileSerializer({ schema }) {
+  let serialize;
+  return (value) => (serialize ??= fastJson(schema))(value);
+}
+
 /** Fastify with everything that does not depend on a feature. */
 export async function createHttpApp(ctx) {
   const { config, clock, log } = ctx;
@@ -33,6 +40,7 @@ export async function createHttpApp(ctx) {
   });
 
   app.setValidatorCompiler(createValidatorCompiler());
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(errorHandler(ctx));
   app.setNotFoundHandler(() => {
     throw notFound('address');
