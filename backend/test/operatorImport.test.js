@@ -70,6 +70,17 @@ test('every problem is named by row, column and cause, and no good row is import
   assert.deepEqual(await world.json('centers', 'list'), []);
 });
 
+test('a time zone that does not fit the coordinates is pointed out', async (t) => {
+  const world = await operatorWorld(t);
+  const { stderr } = await world.importRows([
+    {},
+    { licence_no: 'L-2', timezone: 'America/Chicago' },
+  ]);
+  assert.deepEqual(stderr.match(/^Check.*/gm), [
+    'Check row 3: it names America/Chicago, but seems to be in America/New_York.',
+  ]);
+});
+
 test('an import keeps what staff have set, unless forced', async (t) => {
   const { world, center, read } = await importedCenter(t);
   const staff = await world.addStaff(center);

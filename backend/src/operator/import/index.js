@@ -1,8 +1,11 @@
 import { counted, figure, tell } from '../terminal.js';
 import { readListings } from './listings.js';
+import { rivalZone } from './location.js';
 import { refuseIfAny } from './problems.js';
 import { readSheet } from './sheet.js';
 import { storeListings } from './storing.js';
+
+const DOUBTS_SHOWN = 20;
 
 function tally(merged, noun) {
   const added = merged.filter(({ stored }) => !stored).length;
@@ -24,9 +27,21 @@ function summarize(merges) {
   if (hidden > 0) tell(`"dropcare centers verify" shows the ${counted(hidden, 'hidden center')}.`);
 }
 
+// The map of zones is too rough to overrule the file, but a doubt is worth a look before verifying.
+function queryZones(merges) {
+  const doubted = merges.filter(({ center, isChanged }) => isChanged && rivalZone(center));
+  for (const { row, center } of doubted.slice(0, DOUBTS_SHOWN)) {
+    tell(`Check row ${row}: it names ${center.timezone}, but seems to be in ${rivalZone(center)}.`);
+  }
+  const more = doubted.length - DOUBTS_SHOWN;
+  if (more > 0) tell(`The same goes for ${counted(more, 'other center')}.`);
+}
+
 export async function importFile(ctx, file, options) {
   const sheet = await readSheet(file);
   const { listings, problems } = readListings(sheet.rows);
   refuseIfAny([...sheet.problems, ...problems]);
-  summarize(await storeListings(ctx, listings, options));
+  const merges = await storeListings(ctx, listings, options);
+  summarize(merges);
+  queryZones(merges);
 }

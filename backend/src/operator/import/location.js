@@ -40,3 +40,7 @@ export function locationProblem({ lat, lng, timezone }) {
   }
   return null;
 }
+
+/** The zone that a center seems to lie in, if its clocks differ from those of the named one. */
+export const rivalZone = ({ lat, lng, timezone }) =>
+  minutesOff(timezone, lat, lng) > 0 ? zoneAt(lat, lng) : null;
