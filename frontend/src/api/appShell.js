@@ -1,0 +1,2 @@
+/** An installed app already has its own files. */
+export function keepAppShell() {}

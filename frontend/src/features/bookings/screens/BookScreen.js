@@ -1,0 +1,145 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { REFUSALS } from '#rules/refusals';
+import { ActionButton } from '../../../common/components/ActionButton';
+import { AppText } from '../../../common/components/AppText';
+import { Card } from '../../../common/components/Card';
+import { FailureNotice, Notice } from '../../../common/components/Notice';
+import { PopupSheet } from '../../../common/components/PopupSheet';
+import { QueryState } from '../../../common/components/QueryState';
+import { ScreenFrame, WaitingScreen } from '../../../common/components/ScreenFrame';
+import { useCenterQuery } from '../../centers/api/centersApi';
+import { ChildChips, DateStrip, KindOfCare } from '../../centers/components/ChoiceControls';
+import { useChildrenQuery } from '../../children/api/childrenApi';
+import { Alternatives } from '../components/Alternatives';
+import { BookFooter } from '../components/BookFooter';
+import { QuoteCard } from '../components/QuoteCard';
+import { TimeGrid } from '../components/TimeGrid';
+import { useBookingDraft } from '../hooks/useBookingDraft';
+import { useHold } from '../hooks/useHold';
+
+const LOADING_NEXT_DAY = { opacity: 0.4, pointerEvents: 'none' };
+
+function BookingForm({ navigation, center, family, start }) {
+  const [leftCheckoutId, setLeftCheckoutId] = useState(null);
+  const [wanted, setWanted] = useState(null);
+  const draft = useBookingDraft({ center, family, start, leftCheckoutId });
+  const { choice, chosen, plan, isCurrent, replacedBy } = draft;
+  const { hold, error, clearError } = useHold(goToPay);
+
+  const slot = plan?.slotOf(choice);
+  const quoted = plan && (plan.refusal ? { refusal: plan.refusal } : plan.check(slot));
+  const requestFor = (hours) => ({
+    center_id: center.id,
+    child_ids: choice.child_ids,
+    date: choice.date,
+    ...hours,
+  });
+
+  function goToPay(checkoutId) {
+    setWanted(null);
+    setLeftCheckoutId(checkoutId);
+    navigation.navigate('Pay', { checkoutId });
+  }
+
+  function change(changed) {
+    if (error) clearError();
+    draft.change(changed);
+  }
+
+  function holdChoice() {
+    const request = requestFor(slot);
+    return hold({
+      ...request,
+      expected_price_cents: quoted.price_cents,
+      replaces: replacedBy(request),
+    });
+  }
+
+  // A full day is asked for as chosen, since another day or center opens at its own time.
+  const seeOthers = () =>
+    setWanted(
+      requestFor(
+        slot.full_day ? { full_day: true, start_time: choice.drop_off ?? undefined } : slot,
+      ),
+    );
+
+  const footer =
+    family.length === 0 ? (
+      <ActionButton
+        title="Add your child"
+        icon="add"
+        onPress={() => navigation.navigate('ChildForm')}
+      />
+    ) : (
+      <>
+        <FailureNotice error={error} />
+        <BookFooter
+          quoted={isCurrent ? quoted : null}
+          onContinue={holdChoice}
+          onSeeOthers={seeOthers}
+        />
+      </>
+    );
+
+  return (
+    <ScreenFrame footer={footer}>
+      <Card>
+        <AppText variant="heading">{center.name}</AppText>
+        {family.length > 0 && (
+          <ChildChips family={family} chosenIds={choice.child_ids} onChange={change} />
+        )}
+        <DateStrip today={center.today} date={choice.date} center={center} onChange={change} />
+        <KindOfCare isFullDay={choice.full_day} onChange={change} />
+      </Card>
+      {family.length === 0 && (
+        <Notice title="Who is the care for?">
+          Add your child to see the spots and the price for their age. What you chose here is kept.
+        </Notice>
+      )}
+      {family.length > 0 && !plan && <QueryState query={draft.query} />}
+      {plan && (
+        <View style={!isCurrent && LOADING_NEXT_DAY}>
+          {plan.refusal ? (
+            <Notice tone="warning">{REFUSALS[plan.refusal]}</Notice>
+          ) : (
+            <Card>
+              <TimeGrid
+                plan={plan}
+                slot={slot}
+                isBookable={!quoted.refusal}
+                childCount={chosen.length}
+                onChange={change}
+                onWanted={(hours) => setWanted(requestFor(hours))}
+              />
+            </Card>
+          )}
+        </View>
+      )}
+      {quoted?.seats && (
+        <QuoteCard plan={plan} slot={slot} quoted={quoted} chosen={chosen} onChange={change} />
+      )}
+      {wanted && (
+        <PopupSheet title="These have room" onClose={() => setWanted(null)}>
+          <Alternatives wanted={wanted} replacedBy={replacedBy} onHeld={goToPay} />
+        </PopupSheet>
+      )}
+    </ScreenFrame>
+  );
+}
+
+/** Takes `centerId`, and may take `start`, the parts of a choice that differ from Home's. */
+export function BookScreen({ navigation, route }) {
+  const center = useCenterQuery(route.params.centerId);
+  const children = useChildrenQuery();
+  if (!center.data || center.error?.status === 404) return <WaitingScreen query={center} />;
+  if (!children.data) return <WaitingScreen query={children} />;
+  return (
+    <BookingForm
+      navigation={navigation}
+      center={center.data}
+      family={children.data}
+      start={route.params.start}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState } from 'react';
+import { usePinsQuery } from '../api/centersApi';
+import { boundsAround, boundsShowing, COUNTRY, onGlobe, padded, placeOf } from '../mapBounds';
+import { REFRESH_SPOTS } from './useCenterSearch';
+
+const NO_PINS = [];
+const CLOSE_UP_KM = 0.15;
+const SAME_BUILDING_DEGREES = 0.0001;
+
+const isOneAddress = ({ south, north, west, east }) =>
+  Math.max(north - south, east - west) < SAME_BUILDING_DEGREES;
+
+/** What the map shows, and which center is selected on it and in the list. */
+export function useMapView({ place, params, query, listings }, { onOpen, onSearchAt }) {
+  const [focus, setFocus] = useState(place ? boundsAround(place) : COUNTRY);
+  const [framedPlace, setFramedPlace] = useState(null);
+  const [view, setView] = useState(null);
+  const [wasMoved, setWasMoved] = useState(false);
+  const [selection, setSelection] = useState(null);
+  const pinsQuery = usePinsQuery(
+    view && params ? { ...view, ...params } : skipToken,
+    REFRESH_SPOTS,
+  );
+  const pins = (pinsQuery.error ? pinsQuery.currentData : pinsQuery.data) ?? NO_PINS;
+  const ownPin = (id) => pins.find((pin) => pin.id === id && pin.count === 1);
+
+  // A new place is framed once its results are in. A searched area is in view already.
+  if (place !== framedPlace && query.currentData) {
+    setFramedPlace(place);
+    setWasMoved(false);
+    setSelection(null);
+    if (!place.radius_km || !wasMoved) setFocus(boundsShowing(place, listings));
+  }
+
+  function handlePinPress(pin) {
+    if (pin.count === 1) {
+      if (pin.id === selection?.id || !place) onOpen(pin);
+      else setSelection({ id: pin.id, byPin: true });
+    } else if (!place || isOneAddress(pin.bounds)) {
+      // No zoom would part these, or there is no list yet to show them in.
+      onSearchAt({ label: 'Map area', lat: pin.lat, lng: pin.lng });
+    } else {
+      setFocus(padded(pin.bounds));
+      setWasMoved(true);
+    }
+  }
+
+  /** Selects a row's pin, closing in on it if it is out of view or inside a cluster. */
+  function show(listing) {
+    setSelection({ id: listing.id });
+    if (!ownPin(listing.id)) setFocus(boundsAround(listing, CLOSE_UP_KM));
+  }
+
+  return {
+    selectedId: selection?.id,
+    pinned: selection?.byPin ? ownPin(selection.id) : undefined,
+    movedTo: wasMoved && view ? placeOf(view) : null,
+    select: ({ id }) => setSelection({ id }),
+    show,
+    mapProps: {
+      focus,
+      place,
+      pins,
+      selectedId: selection?.id,
+      onPinPress: handlePinPress,
+      onDrag: () => setWasMoved(true),
+      onViewChange: (bounds) => setView(onGlobe(bounds)),
+    },
+  };
+}

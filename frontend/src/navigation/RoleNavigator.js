@@ -1,0 +1,58 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Icon } from '../common/components/Icon';
+import { useTone } from '../common/hooks/useTone';
+import { COLORS, TONES } from '../constants/theme';
+import { HEADER_OPTIONS } from './screenOptions';
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+function Tabs({ tabs }) {
+  const accent = useTone();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerTitleStyle: HEADER_OPTIONS.headerTitleStyle,
+        tabBarActiveTintColor: accent.text,
+        tabBarInactiveTintColor: COLORS.secondary,
+        tabBarBadgeStyle: { backgroundColor: TONES.danger.fill },
+        tabBarLabelPosition: 'below-icon',
+      }}
+    >
+      {tabs.map(({ name, icon, component, ...options }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+            ),
+            ...options,
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/**
+ * A role's bottom tabs, under one stack of the screens that open from them. Those cover the tab
+ * bar, because most open from several tabs and keep their main action at the bottom.
+ *
+ * @param tabs `{name, icon, component, ...options}` each
+ * @param screens `{name, component, ...options}` each
+ */
+export function RoleNavigator({ tabs, screens }) {
+  return (
+    <Stack.Navigator screenOptions={HEADER_OPTIONS}>
+      <Stack.Screen name="Tabs" options={{ headerShown: false }}>
+        {() => <Tabs tabs={tabs} />}
+      </Stack.Screen>
+      {screens.map(({ name, component, ...options }) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} />
+      ))}
+    </Stack.Navigator>
+  );
+}

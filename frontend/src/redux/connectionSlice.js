@@ -1,0 +1,11 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: { isOnline: true },
+  reducers: { connectionChanged: (state, { payload }) => ({ isOnline: payload }) },
+  selectors: { selectIsOnline: (state) => state.isOnline },
+});
+
+export const { connectionChanged } = connectionSlice.actions;
+export const { selectIsOnline } = connectionSlice.selectors;

@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+import { tokenStore } from '../../src/api/tokenStore';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Each test is a new install.
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await Promise.all([AsyncStorage.clear(), tokenStore.clear()]);
+});
