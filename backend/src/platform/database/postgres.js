@@ -10,9 +10,9 @@ const READS_PER_BATCH = 12;
 
 // Connection, resources, shutdown and I/O; a standby, a time-out or a conflict; the network.
 const OUTAGE_CODES =
-  /^(08|53|57|58)...$|^(25006|25P03|40001|40P01|55P03)$|^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|AI_AGAIN)/;
+  /^(08|53|57|58)...$|^(25006|25P03|40001|40P01|55P03)$|^E(CONN|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH)/;
 // The driver's own errors have no code.
-const OUTAGE_MESSAGES = /Connection terminated|not queryable|timeout exceeded|Query read timeout/;
+const OUTAGE_MESSAGES = /Connection terminated|not queryable|Query read timeout/;
 
 const [BEGIN, COMMIT, ROLLBACK] = ['BEGIN', 'COMMIT', 'ROLLBACK'].map((text) => ({
   text,
@@ -74,10 +74,14 @@ function createPool(url, queryTimeoutMs, log) {
 export function openPostgres(url, queryTimeoutMs, log) {
   const pool = createPool(url, queryTimeoutMs, log);
   const executeOn = createExecutor();
+  const connect = () =>
+    pool.connect().catch((error) => {
+      throw Object.assign(error, { couldNotConnect: true });
+    });
 
   /** Each statement commits by itself. A connection on which one failed is not used again. */
   async function executeEach(statements) {
-    const client = await pool.connect();
+    const client = await connect();
     const outcomes = await Promise.allSettled(statements.map((each) => executeOn(client, each)));
     client.release(outcomes.find((outcome) => outcome.reason)?.reason);
     return outcomes;
@@ -93,7 +97,7 @@ export function openPostgres(url, queryTimeoutMs, log) {
     execute: (statement) => (statement.writes ? write(statement) : read(statement)),
 
     async transaction(work) {
-      const client = await pool.connect();
+      const client = await connect();
       const execute = (statement) => executeOn(client, statement);
       let fault;
       try {
@@ -114,11 +118,13 @@ export function openPostgres(url, queryTimeoutMs, log) {
 
     migrate: (runMigrations) =>
       runMigrations(
-        knex({ client: 'pg', connection: url }),
+        // Knex would repeat a failure to connect on standard output.
+        knex({ client: 'pg', connection: url, log: { warn() {} } }),
         `SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`,
       ),
 
-    isOutage: ({ code, message }) => OUTAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message),
+    isOutage: ({ couldNotConnect, code, message }) =>
+      couldNotConnect || OUTAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message),
     forgetDeleted: async () => {},
     close: () => pool.end(),
   };
