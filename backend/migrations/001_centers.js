@@ -54,9 +54,11 @@ export async function up(knex) {
     t.integer('cancel_hours').notNullable();
     t.double('revision').notNullable().defaultTo(knex.raw('(random())'));
   });
+  // A search near a point reads the first alone. One by words scans the second, not the wide table.
   await knex.raw(
-    'CREATE INDEX centers_on_map ON centers (lat, lng, x, y, z, id, revision) WHERE verified',
+    'CREATE INDEX centers_on_map ON centers (lat, lng, x, y, z, id, revision, verified) WHERE verified',
   );
+  await knex.raw('CREATE INDEX centers_by_words ON centers (search_text) WHERE verified');
 
   await knex.schema.createTable('rooms', (t) => {
     t.uuid('id').primary();

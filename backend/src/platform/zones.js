@@ -47,15 +47,13 @@ export const dayFrame = remembered((zone, date) => {
   const utcNoon = utcMidnight + 12 * HOUR_MS;
   const noonOffset = offsetMs(zone, utcNoon - offsetMs(zone, utcNoon));
   const midnight = utcMidnight - noonOffset;
-  const steady = STEP_TIMES.filter(
-    (time) => offsetMs(zone, midnight + toMinutes(time) * MINUTE_MS) === noonOffset,
-  );
+  const isSteady = (time) => offsetMs(zone, midnight + toMinutes(time) * MINUTE_MS) === noonOffset;
   // Where the clocks go back at midnight, the night before's offset gives an hour too early.
   const byNightBefore = utcMidnight - offsetMs(zone, midnight - 2 * HOUR_MS);
   return {
     midnight,
     startsAt: localDate(zone, byNightBefore) === date ? byNightBefore : midnight,
-    steadyFrom: steady[0],
-    steadyUntil: steady.at(-1),
+    steadyFrom: STEP_TIMES.find(isSteady),
+    steadyUntil: STEP_TIMES.findLast(isSteady),
   };
 });

@@ -21,7 +21,10 @@ function encode(value) {
 
 function prepare(connection, text) {
   const statement = connection.prepare(
-    text.replaceAll('= ANY(?)', 'IN (SELECT value FROM json_each(?))'),
+    text
+      .replaceAll('= ANY(?)', 'IN (SELECT value FROM json_each(?))')
+      // With a bare parameter as its limit, SQLite compiles a statement anew on every run.
+      .replace(/\bLIMIT \?/gi, 'LIMIT +?'),
   );
   if (!statement.reader) return (values) => ({ rows: [], changes: statement.run(values).changes });
 
