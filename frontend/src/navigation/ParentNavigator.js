@@ -8,8 +8,10 @@ import { HomeScreen } from '../features/centers/screens/HomeScreen';
 import { ChildFormScreen } from '../features/children/screens/ChildFormScreen';
 import { ChildrenScreen } from '../features/children/screens/ChildrenScreen';
 import { EnrollmentScreen } from '../features/enrollment/screens/EnrollmentScreen';
+import { RecentNoticesScreen } from '../features/notifications/screens/RecentNoticesScreen';
 import { PayScreen } from '../features/payments/screens/PayScreen';
 import { PlaceSearchScreen } from '../features/places/screens/PlaceSearchScreen';
+import { SavedCardsScreen } from '../features/settings/screens/SavedCardsScreen';
 import { CareFeedScreen } from '../features/updates/screens/CareFeedScreen';
 import { MemberNavigator } from './MemberNavigator';
 
@@ -29,6 +31,8 @@ const SCREENS = [
   { name: 'BookingConfirmed', component: BookingConfirmedScreen, title: 'All set' },
   { name: 'BookingDetail', component: BookingDetailScreen, title: 'Booking' },
   { name: 'CareFeed', component: CareFeedScreen, title: 'Care feed' },
+  { name: 'SavedCards', component: SavedCardsScreen, title: 'Saved cards' },
+  { name: 'RecentNotices', component: RecentNoticesScreen, title: 'Notifications' },
 ];
 
 export function ParentNavigator() {

@@ -54,7 +54,7 @@ export function deletionRoutes(app, ctx) {
         body: orNull(
           record({
             accepted_forfeits: {
-              ...listOf(id),
+              ...listOf(id, { maxItems: 1000 }),
               description: 'If given, the only bookings that may go without a refund',
             },
           }),
