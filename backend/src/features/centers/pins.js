@@ -35,7 +35,7 @@ function toCluster(members) {
 /** Every match in view: a listing with `count: 1`, or a cluster with its `bounds`. */
 export async function findPins(ctx, parentId, query) {
   const search = await readSearch(ctx, parentId, query);
-  const inView = await findCentersInView(ctx.db, query);
+  const inView = await findCentersInView(ctx.db, query, { withClosures: Boolean(search.openOn) });
   const groups = gather(
     inView.filter((center) => isListed(center, search)),
     query,
@@ -44,7 +44,7 @@ export async function findPins(ctx, parentId, query) {
   const loneIds = groups.filter((group) => group.length === 1).map(([center]) => center.id);
   const lone = await findCentersWithRooms(ctx.db, loneIds, search.wanted);
   return [
-    ...lone.map((center) => ({ ...toListing(center, search), count: 1 })),
+    ...lone.map((center) => ({ count: 1, ...toListing(center, search) })),
     ...groups.filter((group) => group.length > 1).map(toCluster),
   ];
 }

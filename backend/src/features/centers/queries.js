@@ -58,22 +58,26 @@ export const findCentersWithRooms = (db, ids, wanted) => readWithRooms(db, BY_ID
 export const findCenterWithRooms = async (db, id, wanted) =>
   (await readWithRooms(db, BY_ID, { id }, wanted))[0];
 
+const inView = (columns) => `
+  SELECT ${columns} FROM centers
+  WHERE verified AND lat BETWEEN :south AND :north
+    AND (lng BETWEEN :west AND :until OR lng BETWEEN :from AND :east)
+  ORDER BY lat, lng, id`;
+
+// A view can hold every center there is, and their places alone come straight from the index.
+const PLACES_IN_VIEW = inView('id, lat, lng');
+const CLOSURES_IN_VIEW = inView('id, lat, lng, closed_weekdays, closed_dates');
+
 /** Bounds that cross the 180th meridian have `west` greater than `east`. */
-export const findCentersInView = (db, { south, north, west, east }) =>
-  db.all(
-    `SELECT id, lat, lng, closed_weekdays, closed_dates FROM centers
-     WHERE verified AND lat BETWEEN :south AND :north
-       AND (lng BETWEEN :west AND :until OR lng BETWEEN :from AND :east)
-     ORDER BY lat, lng, id`,
-    {
-      south,
-      north,
-      west,
-      east,
-      until: west <= east ? east : 180,
-      from: west <= east ? west : -180,
-    },
-  );
+export const findCentersInView = (db, { south, north, west, east }, { withClosures }) =>
+  db.all(withClosures ? CLOSURES_IN_VIEW : PLACES_IN_VIEW, {
+    south,
+    north,
+    west,
+    east,
+    until: west <= east ? east : 180,
+    from: west <= east ? west : -180,
+  });
 
 export const findVerifiedCenter = (db, id) =>
   db.get(table('centers').where({ id, verified: true }));

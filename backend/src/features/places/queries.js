@@ -12,10 +12,11 @@ export function findCentersByWords(db, words) {
   for (const [index, word] of words.entries()) {
     // The K of "K Street" is not the start of Kiddie, but a last word may still be being typed.
     const isWhole = index < words.length - 1 && /^(.{1,2}|\d+)$/.test(word);
-    query.whereRaw('(search_text LIKE ? OR search_text LIKE ?)', [
-      isWhole ? `% ${word} %` : `% ${word}%`,
-      `% ${shortForm(word)} %`,
-    ]);
+    const short = shortForm(word);
+    query.where((either) => {
+      either.whereRaw('search_text LIKE ?', [isWhole ? `% ${word} %` : `% ${word}%`]);
+      if (short !== word) either.orWhereRaw('search_text LIKE ?', [`% ${short} %`]);
+    });
   }
   return db.all(query);
 }

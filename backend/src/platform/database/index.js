@@ -27,11 +27,13 @@ async function runTransaction(work, execute, { lockClause }) {
   const lastWrites = [];
   const committed = [];
   let isOpen = true;
-  const { all, get, run } = queryMethods((statement) => {
+  const whileOpen = (take) => (statement) => {
     // A straggler must not run on a connection that now serves someone else.
     if (!isOpen) throw new Error('This transaction has ended.');
-    return execute(statement);
-  });
+    return take(statement);
+  };
+  const { all, get, run } = queryMethods(whileOpen(execute));
+  const keepForLast = whileOpen((statement) => void lastWrites.push(statement));
 
   const db = {
     all,
@@ -40,7 +42,7 @@ async function runTransaction(work, execute, { lockClause }) {
     afterCommit: (action) => committed.push(action),
 
     /** A write that nothing in the transaction reads. It saves a round trip by going with COMMIT. */
-    runLast: (query, params) => lastWrites.push(toStatement(query, params)),
+    runLast: (query, params) => keepForLast(toStatement(query, params)),
 
     /**
      * Locks rows until the transaction ends, and gives them. Always lock the parent's profile
