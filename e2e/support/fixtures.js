@@ -8,7 +8,7 @@ export const test = base.extend({
   /** The real server with its jobs running, on an empty database. Its clock starts at WORLD_BEGINS. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   world: async ({}, use) => {
-    const world = await startWorld({ live: true });
+    const world = await startWorld({ live: true, env: { WEB_DIR: process.env.WEB_DIR } });
     await use(world);
     await world.stop();
   },

@@ -1,15 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../common/components/Icon';
 import { useTone } from '../common/hooks/useTone';
-import { COLORS, TONES } from '../constants/theme';
+import { COLORS, TONES, TYPE } from '../constants/theme';
 import { HEADER_OPTIONS } from './screenOptions';
+
+const TAB_BAR_HEIGHT = 56;
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
 function Tabs({ tabs }) {
   const accent = useTone();
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -18,6 +22,8 @@ function Tabs({ tabs }) {
         tabBarInactiveTintColor: COLORS.secondary,
         tabBarBadgeStyle: { backgroundColor: TONES.danger.fill },
         tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontSize: TYPE.caption.fontSize },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
       {tabs.map(({ name, icon, component, ...options }) => (

@@ -7,8 +7,11 @@ import { GuestNavigator } from './GuestNavigator';
 import { ParentNavigator } from './ParentNavigator';
 import { StaffNavigator } from './StaffNavigator';
 
+const font = (fontWeight) => ({ fontFamily: 'System', fontWeight });
+
 const THEME = {
   ...DefaultTheme,
+  fonts: { regular: font('400'), medium: font('500'), bold: font('600'), heavy: font('700') },
   colors: {
     ...DefaultTheme.colors,
     primary: ACCENTS.parent.text,

@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { TYPE } from '../../constants/theme';
 
 const HEADINGS = ['display', 'title', 'heading'];
@@ -8,8 +8,10 @@ export function AppText({ variant = 'body', color, centered, style, ...props }) 
   return (
     <Text
       role={HEADINGS.includes(variant) ? 'heading' : undefined}
-      style={[TYPE[variant], color && { color }, centered && { textAlign: 'center' }, style]}
+      style={[styles[variant], color && { color }, centered && { textAlign: 'center' }, style]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create(TYPE);

@@ -5,14 +5,12 @@ import { useTone } from '../hooks/useTone';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
 
-const OPTION_WIDTH = 80;
-
 /** A row of choices that scrolls to the chosen one. An option is `{value, label, above?, disabled?}`. */
-export function OptionStrip({ label, options, value, onChange }) {
+export function OptionStrip({ label, options, value, onChange, optionWidth = 80 }) {
   const accent = useTone();
   const scroller = useRef(null);
   const [stripWidth, setStripWidth] = useState(0);
-  const width = OPTION_WIDTH * useWindowDimensions().fontScale;
+  const width = optionWidth * useWindowDimensions().fontScale;
   const index = options.findIndex((option) => option.value === value);
 
   useEffect(() => {

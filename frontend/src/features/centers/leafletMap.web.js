@@ -9,7 +9,7 @@ import { COLORS, RADIUS, SHADOW, SIZE, TYPE } from '../../constants/theme';
 
 const RING_MILES = [0.5, 1, 2, 5, 10];
 const PIN_SIZE = [64, SIZE.touch];
-const FONT = 'system-ui, sans-serif';
+const FONT = '-apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 // The outlines are too coarse to say what is land at street zoom.
 const COARSEST_STREET_ZOOM = 9;
 
@@ -23,7 +23,7 @@ function element(text, style) {
 
 const CAPTION = { fontSize: '11px', lineHeight: '14px', color: COLORS.secondary };
 
-function pinIcon({ name }, { text, color, fill, edge }) {
+function pinIcon({ name, count }, { text, color, fill, edge }) {
   const html = element('', { display: 'flex', flexDirection: 'column', alignItems: 'center' });
   html.append(
     element(text, {
@@ -36,7 +36,7 @@ function pinIcon({ name }, { text, color, fill, edge }) {
       fontSize: `${TYPE.label.fontSize}px`,
       fontWeight: TYPE.label.fontWeight,
     }),
-    element(name ?? 'centers', {
+    element(name ?? `${count} centers`, {
       ...CAPTION,
       maxWidth: '76px',
       overflow: 'hidden',

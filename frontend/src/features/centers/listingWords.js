@@ -41,15 +41,11 @@ export function listingWords({ offer, refusal, from_hour_cents, currency }) {
 export function pinLook(pin, isSelected) {
   const accent = ACCENTS.parent;
   if (pin.count > 1) {
-    const label = `${pin.count} centers. Zoom in`;
-    return {
-      text: String(pin.count),
-      label,
-      color: accent.text,
-      fill: accent.tint,
-      edge: accent.icon,
-      layer: 1,
-    };
+    // A cluster that is small enough comes with the price of its cheapest center.
+    const { price } = pin.offer ? listingWords(pin) : {};
+    const text = price ? `${price}+ (${pin.count})` : String(pin.count);
+    const label = `${pin.count} centers${price ? `, from ${price}` : ''}. Zoom in`;
+    return { text, label, color: accent.text, fill: accent.tint, edge: accent.icon, layer: 1 };
   }
   const words = listingWords(pin);
   const shared = { text: words.pin, label: `Pin: ${pin.name}, ${words.pin}` };

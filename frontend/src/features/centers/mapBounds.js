@@ -19,8 +19,8 @@ export function boundsAround({ lat, lng }, km = NEIGHBORHOOD_KM) {
 /** Wide enough to show the nearest few results round a place. */
 export function boundsShowing(place, listings) {
   const distances = listings.map(({ distance_m }) => distance_m / 1000).sort((a, b) => a - b);
-  const km = distances.slice(0, 6).at(-1) ?? NEIGHBORHOOD_KM;
-  return boundsAround(place, Math.max(km * 1.15, 0.5));
+  const km = distances.slice(0, 5).at(-1) ?? NEIGHBORHOOD_KM;
+  return boundsAround(place, Math.max(km * 1.4, 0.5));
 }
 
 /** With room round the edge, so that pins on it are whole. */

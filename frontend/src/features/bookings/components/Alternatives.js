@@ -10,6 +10,8 @@ import { spotsStatus } from '../../centers/listingWords';
 import { useAlternativesQuery } from '../api/bookingsApi';
 import { useHold } from '../hooks/useHold';
 
+export const OTHERS_TITLE = 'These have room';
+
 const hoursOf = ({ start_time, end_time }) => timeRange(start_time, end_time);
 
 const KINDS = {

@@ -5,14 +5,14 @@ import { AppText } from '../../../common/components/AppText';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
 import { useTone } from '../../../common/hooks/useTone';
 import { money } from '../../../common/utils/words';
-import { LAYOUT, TONES } from '../../../constants/theme';
+import { LAYOUT, TONES, TYPE } from '../../../constants/theme';
 import { spotsStatus } from '../../centers/listingWords';
 
 function Total({ quoted: { price_cents, spots, seats } }) {
   const { label, tone } = spotsStatus(spots);
   return (
     <View aria-live="polite" testID="total">
-      <AppText variant="strong" style={{ fontSize: 20 }}>
+      <AppText variant="strong" style={TYPE.title}>
         {money(price_cents, seats[0].room.currency)}
       </AppText>
       <AppText variant="caption" color={useTone(tone).text}>
@@ -31,12 +31,14 @@ export function BookFooter({ quoted, onContinue, onSeeOthers }) {
         <AppText role="alert" variant="label" color={TONES.warning.text} style={LAYOUT.fill}>
           {REFUSALS[quoted.refusal]}
         </AppText>
-        <ActionButton
-          title="Other options"
-          disabled={!isOnline}
-          style={LAYOUT.fill}
-          onPress={onSeeOthers}
-        />
+        {onSeeOthers && (
+          <ActionButton
+            title="Other options"
+            disabled={!isOnline}
+            style={LAYOUT.fill}
+            onPress={onSeeOthers}
+          />
+        )}
       </View>
     );
   }

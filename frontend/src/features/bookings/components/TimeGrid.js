@@ -69,7 +69,7 @@ export function TimeGrid({ plan, slot, isBookable, childCount, onChange, onWante
     <View style={LAYOUT.stack}>
       {slot.full_day ? (
         <AppText variant="note">
-          Choose your drop-off. Care runs until closing, at {clockTime(slot.end_time)}.
+          Pick a drop-off. Care runs until {clockTime(slot.end_time)}.
         </AppText>
       ) : (
         <Segmented
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   place: { padding: SPACE.xs / 2 },
   cell: { flexGrow: 1, borderRadius: RADIUS.control, borderWidth: 1, borderColor: COLORS.line },
   unpickable: { backgroundColor: COLORS.muted, borderColor: COLORS.muted },
-  inside: { backgroundColor: ACCENT.tint, borderColor: ACCENT.icon },
+  inside: { backgroundColor: ACCENT.tint, borderColor: ACCENT.tint },
   edge: { backgroundColor: ACCENT.fill },
   quiet: { fontWeight: '400' },
 });

@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { REFUSALS } from '#rules/refusals';
 import { ActionButton } from '../../../common/components/ActionButton';
 import { AppText } from '../../../common/components/AppText';
 import { Card } from '../../../common/components/Card';
@@ -9,9 +7,10 @@ import { PopupSheet } from '../../../common/components/PopupSheet';
 import { QueryState } from '../../../common/components/QueryState';
 import { ScreenFrame, WaitingScreen } from '../../../common/components/ScreenFrame';
 import { useCenterQuery } from '../../centers/api/centersApi';
+import { hoursOf } from '../../centers/choice';
 import { ChildChips, DateStrip, KindOfCare } from '../../centers/components/ChoiceControls';
 import { useChildrenQuery } from '../../children/api/childrenApi';
-import { Alternatives } from '../components/Alternatives';
+import { Alternatives, OTHERS_TITLE } from '../components/Alternatives';
 import { BookFooter } from '../components/BookFooter';
 import { QuoteCard } from '../components/QuoteCard';
 import { TimeGrid } from '../components/TimeGrid';
@@ -57,12 +56,10 @@ function BookingForm({ navigation, center, family, start }) {
   }
 
   // A full day is asked for as chosen, since another day or center opens at its own time.
-  const seeOthers = () =>
-    setWanted(
-      requestFor(
-        slot.full_day ? { full_day: true, start_time: choice.drop_off ?? undefined } : slot,
-      ),
-    );
+  const asChosen = requestFor(hoursOf(choice));
+  const othersFor = (request) => (
+    <Alternatives wanted={request} replacedBy={replacedBy} onHeld={goToPay} />
+  );
 
   const footer =
     family.length === 0 ? (
@@ -77,7 +74,7 @@ function BookingForm({ navigation, center, family, start }) {
         <BookFooter
           quoted={isCurrent ? quoted : null}
           onContinue={holdChoice}
-          onSeeOthers={seeOthers}
+          onSeeOthers={!plan?.refusal && (() => setWanted(asChosen))}
         />
       </>
     );
@@ -98,30 +95,25 @@ function BookingForm({ navigation, center, family, start }) {
         </Notice>
       )}
       {family.length > 0 && !plan && <QueryState query={draft.query} />}
-      {plan && (
-        <View style={!isCurrent && LOADING_NEXT_DAY}>
-          {plan.refusal ? (
-            <Notice tone="warning">{REFUSALS[plan.refusal]}</Notice>
-          ) : (
-            <Card>
-              <TimeGrid
-                plan={plan}
-                slot={slot}
-                isBookable={!quoted.refusal}
-                childCount={chosen.length}
-                onChange={change}
-                onWanted={(hours) => setWanted(requestFor(hours))}
-              />
-            </Card>
-          )}
-        </View>
+      {plan && !plan.refusal && (
+        <Card style={!isCurrent && LOADING_NEXT_DAY}>
+          <TimeGrid
+            plan={plan}
+            slot={slot}
+            isBookable={!quoted.refusal}
+            childCount={chosen.length}
+            onChange={change}
+            onWanted={(hours) => setWanted(requestFor(hours))}
+          />
+        </Card>
       )}
+      {plan?.refusal && <Card title={OTHERS_TITLE}>{othersFor(asChosen)}</Card>}
       {quoted?.seats && (
         <QuoteCard plan={plan} slot={slot} quoted={quoted} chosen={chosen} onChange={change} />
       )}
       {wanted && (
-        <PopupSheet title="These have room" onClose={() => setWanted(null)}>
-          <Alternatives wanted={wanted} replacedBy={replacedBy} onHeld={goToPay} />
+        <PopupSheet title={OTHERS_TITLE} onClose={() => setWanted(null)}>
+          {othersFor(wanted)}
         </PopupSheet>
       )}
     </ScreenFrame>

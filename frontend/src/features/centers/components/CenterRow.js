@@ -5,7 +5,7 @@ import { Card } from '../../../common/components/Card';
 import { StatusPill } from '../../../common/components/StatusPill';
 import { Tappable } from '../../../common/components/Tappable';
 import { miles, timeRange } from '../../../common/utils/words';
-import { COLORS, LAYOUT, SPACE } from '../../../constants/theme';
+import { COLORS, LAYOUT, SPACE, TYPE } from '../../../constants/theme';
 import { listingWords } from '../listingWords';
 
 /** A center that cannot take the booking loses its card and its price, and says why. */
@@ -34,7 +34,7 @@ export function CenterRow({ listing, isSelected, onOpen, onShow }) {
         </View>
         <View style={styles.price}>
           {price && (
-            <AppText variant="strong" style={styles.amount}>
+            <AppText variant="strong" style={TYPE.heading}>
               {price}
             </AppText>
           )}
@@ -59,6 +59,5 @@ const styles = StyleSheet.create({
   selected: { borderColor: COLORS.title },
   main: { flexDirection: 'row', gap: SPACE.md, padding: SPACE.md },
   price: { minWidth: 36, minHeight: 76, alignItems: 'flex-end' },
-  amount: { fontSize: 18 },
   locate: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -1,6 +1,6 @@
 // The controls that Home and Book share for choosing who and when.
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { addDays } from '#rules/calendar';
 import { LIMITS } from '#rules/limits';
 import { isClosedOn } from '#rules/slots';
@@ -9,7 +9,7 @@ import { Chip } from '../../../common/components/Chip';
 import { OptionStrip } from '../../../common/components/OptionStrip';
 import { Segmented } from '../../../common/components/Segmented';
 import { dayName, nearDayName } from '../../../common/utils/words';
-import { LAYOUT } from '../../../constants/theme';
+import { LAYOUT, SPACE } from '../../../constants/theme';
 
 const DAYS_IN_STRIP = 14;
 
@@ -60,9 +60,9 @@ export function DateStrip({ today, date, center, onChange }) {
   const pick = (picked) => onChange({ date: picked });
 
   return (
-    <View style={LAYOUT.row}>
+    <View style={styles.dates}>
       <View style={LAYOUT.fill}>
-        <OptionStrip label="Date" options={options} value={date} onChange={pick} />
+        <OptionStrip optionWidth={62} label="Date" options={options} value={date} onChange={pick} />
       </View>
       <CalendarButton
         label="Another date"
@@ -90,3 +90,7 @@ export function KindOfCare({ isFullDay, onChange }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  dates: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.sm },
+});

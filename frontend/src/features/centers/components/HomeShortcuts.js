@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { Chip } from '../../../common/components/Chip';
 import { SPACE } from '../../../constants/theme';
 import { UnfinishedBookings } from '../../bookings/components/UnfinishedBookings';
+import { WaitingNotice } from '../../notifications/components/WaitingNotice';
 import { useUsedCentersQuery } from '../api/centersApi';
 
 /** What a returning parent most likely came for, above the results. */
@@ -12,6 +13,7 @@ export function HomeShortcuts() {
   return (
     <>
       <UnfinishedBookings />
+      <WaitingNotice />
       {used.length > 0 && (
         <ScrollView
           horizontal

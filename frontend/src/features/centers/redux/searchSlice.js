@@ -45,8 +45,8 @@ export const searchSlice = createSlice({
     },
   },
   reducers: {
-    placeChosen(state, { payload: { label, lat, lng, radius_km } }) {
-      state.place = { label, lat, lng, radius_km };
+    placeChosen(state, { payload: { label, name, lat, lng, radius_km } }) {
+      state.place = { label: name ?? label, lat, lng, radius_km };
     },
     sortChosen(state, { payload }) {
       state.sort = payload;

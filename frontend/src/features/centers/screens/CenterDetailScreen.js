@@ -66,7 +66,9 @@ export function CenterDetailScreen({ navigation, route }) {
         <InfoRow
           icon="location-outline"
           title={center.address}
-          detail={[center.city, center.state, center.postcode].filter(Boolean).join(', ')}
+          detail={[center.city, `${center.state} ${center.postcode}`.trim()]
+            .filter(Boolean)
+            .join(', ')}
         />
         <InfoRow
           icon="time-outline"

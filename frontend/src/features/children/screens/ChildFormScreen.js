@@ -70,6 +70,13 @@ function ChildForm({ child, sibling }) {
           onChangeText={(text) => form.set('birth_date', maskDate(text))}
         />
       </Card>
+      <PeopleFields
+        form={form}
+        path="emergency_contacts"
+        kind="Emergency contact"
+        min={LIMITS.contactsMin}
+        max={LIMITS.contactsMax}
+      />
       <Card title="Health">
         <AppText variant="note">Optional. Staff see this only on the day of care.</AppText>
         <TextField label="Allergies" multiline {...form.field('allergies')} />
@@ -82,13 +89,6 @@ function ChildForm({ child, sibling }) {
           {...form.field('doctor')}
         />
       </Card>
-      <PeopleFields
-        form={form}
-        path="emergency_contacts"
-        kind="Emergency contact"
-        min={LIMITS.contactsMin}
-        max={LIMITS.contactsMax}
-      />
       <ChildPhotoField name={form.values.name} photo={photo} />
       {child && (
         <ActionButton

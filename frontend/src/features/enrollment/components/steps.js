@@ -1,14 +1,16 @@
+import { View } from 'react-native';
 import { LIMITS } from '#rules/limits';
 import { Card } from '../../../common/components/Card';
+import { ChoiceRow } from '../../../common/components/ChoiceRow';
 import { InfoRow } from '../../../common/components/InfoRow';
-import { Segmented } from '../../../common/components/Segmented';
 import { FieldError, TextField } from '../../../common/components/TextField';
 import { listed } from '../../../common/utils/words';
+import { LAYOUT } from '../../../constants/theme';
 import { PeopleFields } from '../../children/components/PeopleFields';
 
-const YES_OR_NO = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
+const ANSWERS = [
+  { answer: true, title: 'Yes', icon: 'checkmark', tone: 'success' },
+  { answer: false, title: 'No', icon: 'close', tone: 'neutral' },
 ];
 
 const CONSENT_WORDS = {
@@ -44,12 +46,17 @@ function PickupStep({ form }) {
 function ConsentStep({ form, step: { path, title, consent } }) {
   return (
     <Card>
-      <Segmented
-        label={title}
-        options={YES_OR_NO}
-        value={form.values.consents[consent]}
-        onChange={(answer) => form.set(path, answer)}
-      />
+      <View role="radiogroup" aria-label={title} style={LAYOUT.stack}>
+        {ANSWERS.map(({ answer, ...look }) => (
+          <ChoiceRow
+            key={look.title}
+            role="radio"
+            checked={form.values.consents[consent] === answer}
+            onPress={() => form.set(path, answer)}
+            {...look}
+          />
+        ))}
+      </View>
       <FieldError>{form.errors[path]}</FieldError>
     </Card>
   );

@@ -6,7 +6,7 @@ import { FailureNotice, Notice } from '../../../common/components/Notice';
 import { ScreenFrame } from '../../../common/components/ScreenFrame';
 import { useIsOnline } from '../../../common/hooks/useIsOnline';
 import { money } from '../../../common/utils/words';
-import { Alternatives } from '../../bookings/components/Alternatives';
+import { Alternatives, OTHERS_TITLE } from '../../bookings/components/Alternatives';
 import { StaySummary } from '../../bookings/components/StaySummary';
 import { useHold } from '../../bookings/hooks/useHold';
 
@@ -51,7 +51,7 @@ export function HoldEnded({ bookings, retakes, onHeld }) {
         <Notice tone="warning" title="That spot has gone">
           {error.message} You were not charged.
         </Notice>
-        <Card title="These have room">
+        <Card title={OTHERS_TITLE}>
           <Alternatives wanted={wanted} onHeld={onHeld} />
         </Card>
       </ScreenFrame>

@@ -32,7 +32,8 @@ function PlaceRows({ title, places, iconOf, onPick, actionOf }) {
         <View key={index} style={LAYOUT.row}>
           <InfoRow
             icon={iconOf(place.label)}
-            title={place.label}
+            title={place.name ?? place.label}
+            detail={place.address}
             style={[LAYOUT.row, LAYOUT.fill]}
             onPress={() => onPick(place)}
           >
