@@ -32,14 +32,11 @@ export async function findAlternatives(ctx, parentId, centerId, choice) {
     const quoted = quoteAt(center, option, agesOn(children, option.date), now);
     if (quoted.refusal || bookedElsewhere(children, paidStays, quoted)) return [];
     const { slot, spots, price_cents, seats } = quoted;
-    const where = {
-      center_id: center.id,
-      center_name: center.name,
-      distance_m: metresAt(center.nearness ?? 1),
-    };
     return [
       {
-        ...where,
+        center_id: center.id,
+        center_name: center.name,
+        distance_m: metresAt(center.nearness ?? 1),
         ...slot,
         date: option.date,
         spots,
@@ -52,7 +49,7 @@ export async function findAlternatives(ctx, parentId, centerId, choice) {
   const center = await centerOn(choice.date);
   const { day, slot } = quoteAt(center, choice, agesOn(children, choice.date), now);
   const sameDay = shiftedSlots(day, slot).flatMap((other) =>
-    optionsAt(center, { ...other, date: day.date }),
+    optionsAt(center, { date: day.date, ...other }),
   );
 
   const nextDays = [];

@@ -1,50 +1,56 @@
-import { findCentersInView, findCentersWithRooms } from './queries.js';
+import { findCellsInView, findCentersWithRooms } from './queries.js';
 import { isListed, readSearch, toListing } from './search.js';
 
 // How many price pins fit across and down a phone's map without touching.
 const COLUMNS = 5;
 const ROWS = 8;
+// About a centimetre, so that a view of one point still has a grid.
+const LEAST_DEGREES = 1e-7;
 
-/** Gathers each center into the first group whose seed is within a pin's size of it. */
-function gather(centers, { south, north, west, east }) {
-  const width = (east - west + (west > east ? 360 : 0)) / COLUMNS;
-  const height = (north - south) / ROWS;
+const pinSize = ({ south, north, west, east }) => ({
+  width: Math.max((east - west + (west > east ? 360 : 0)) / COLUMNS, LEAST_DEGREES),
+  height: Math.max((north - south) / ROWS, LEAST_DEGREES),
+});
+
+/** Gathers each cell into the latest group whose seed is within a pin's size of it. */
+function gather(cells, { width, height }) {
   const groups = [];
-  for (const center of centers) {
-    // Centers come from south to north, so a near group is a recent one.
+  for (const cell of cells) {
+    // Cells come from south to north, so a near group is a recent one.
     const near = groups.findLast(
-      ([seed]) => center.lat - seed.lat <= height && Math.abs(center.lng - seed.lng) <= width,
+      ([seed]) => cell.lat - seed.lat <= height && Math.abs(cell.lng - seed.lng) <= width,
     );
-    if (near) near.push(center);
-    else groups.push([center]);
+    if (near) near.push(cell);
+    else groups.push([cell]);
   }
   return groups;
 }
 
-function toCluster(members) {
-  const [seed] = members;
-  const bounds = { south: seed.lat, north: members.at(-1).lat, west: seed.lng, east: seed.lng };
-  for (const { lng } of members) {
-    bounds.west = Math.min(bounds.west, lng);
-    bounds.east = Math.max(bounds.east, lng);
-  }
+function toCluster(cells) {
+  const [{ id, lat, lng }] = cells;
+  const furthest = (pick, side) => pick(...cells.map((cell) => cell[side]));
+  const bounds = {
+    south: furthest(Math.min, 'south'),
+    north: furthest(Math.max, 'north'),
+    west: furthest(Math.min, 'west'),
+    east: furthest(Math.max, 'east'),
+  };
   // Drawn at its seed, because seeds keep their distance from each other and middles do not.
-  return { id: seed.id, lat: seed.lat, lng: seed.lng, count: members.length, bounds };
+  return { id, lat, lng, count: cells.reduce((sum, cell) => sum + cell.count, 0), bounds };
 }
 
 /** Every match in view: a listing with `count: 1`, or a cluster with its `bounds`. */
 export async function findPins(ctx, parentId, query) {
   const search = await readSearch(ctx, parentId, query);
-  const inView = await findCentersInView(ctx.db, query, { withClosures: Boolean(search.openOn) });
-  const groups = gather(
-    inView.filter((center) => isListed(center, search)),
-    query,
-  );
+  const size = pinSize(query);
+  const cells = await findCellsInView(ctx.db, query, size, Boolean(search.openOn));
+  const listed = cells.filter((cell) => isListed(cell, search));
+  const clusters = gather(listed, size).map(toCluster);
 
-  const loneIds = groups.filter((group) => group.length === 1).map(([center]) => center.id);
+  const loneIds = clusters.filter(({ count }) => count === 1).map(({ id }) => id);
   const lone = await findCentersWithRooms(ctx.db, loneIds, search.wanted);
   return [
     ...lone.map((center) => ({ count: 1, ...toListing(center, search) })),
-    ...groups.filter((group) => group.length > 1).map(toCluster),
+    ...clusters.filter(({ count }) => count > 1),
   ];
 }
