@@ -6,7 +6,7 @@ import { openContext } from '../backend/src/platform/context.js';
 import { createClient } from '../backend/test/support/client.js';
 import { addCenter, addParent } from '../backend/test/support/fixtures.js';
 import { startServerProcess } from '../backend/test/support/serverProcess.js';
-import { daysFromToday, TODDLER_TODAY } from '../backend/test/support/today.js';
+import { inDays, TODDLER_TODAY } from '../backend/test/support/today.js';
 import { seeded } from '../bench/data/random.js';
 import { startPostgres } from '../scripts/postgres.js';
 import { createAnswers } from './answers.js';
@@ -17,7 +17,7 @@ const HOURS = ['07:00', '09:00', '11:00', '13:00', '15:00', '17:00'];
 /** Times that do not overlap, all far enough ahead to be cancelled. */
 export const SLOTS = Array.from({ length: 85 }, (_, day) =>
   HOURS.slice(1).map((end_time, index) => ({
-    date: daysFromToday(day + 3),
+    date: inDays(day + 3),
     start_time: HOURS[index],
     end_time,
   })),
