@@ -1,6 +1,16 @@
 import { near } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';
-import { button, centerRow, choose, fill, openBook, shown, tap, total } from './support/steps.js';
+import {
+  button,
+  centerRow,
+  choose,
+  fill,
+  openBook,
+  openTab,
+  shown,
+  tap,
+  total,
+} from './support/steps.js';
 
 const pin = (page, center) => button(page, new RegExp(`^Pin: ${center.name},`));
 const rows = (page) => page.getByRole('button').filter({ hasText: ' mi · ' });
@@ -130,6 +140,19 @@ test('a search result is saved as Home, and with location denied the typed place
   await expect(button(page, 'Search near Home')).toBeVisible();
   await page.reload();
   await expect(centerRow(page, center)).toBeVisible();
+});
+
+test('when midnight passes at the centers, Home moves on to the new tomorrow', async ({
+  world,
+  open,
+}) => {
+  const center = await world.addCenter({ closed_dates: ['2027-03-10'] });
+  const page = await open(await world.addFamily(), near(center));
+  await expect(centerRow(page, center)).toContainText('$45');
+  await openTab(page, 'Bookings');
+  world.clock.set('2027-03-09T05:01:00Z');
+  await openTab(page, 'Home');
+  await expect(centerRow(page, center)).toContainText('Closed that day');
 });
 
 test('a center’s name stays text on the map', async ({ world, open }) => {

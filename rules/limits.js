@@ -14,6 +14,7 @@ export const LIMITS = {
   liveHolds: 6,
   daysAhead: 90,
   searchLength: 200,
+  usualRadiusKm: 25,
   searchRadiusKm: 500,
   capacity: 1000,
   priceCents: 1_000_000,

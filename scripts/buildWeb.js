@@ -41,11 +41,13 @@ function shellOf(files) {
 
 const sources = SOURCES.flatMap((path) => filesUnder(join(ROOT, path)));
 if (changedAt(`${WORKER}.gz`) < Math.max(...sources.map(changedAt))) {
+  // Standard output belongs to whatever runs this, such as `npm pack`.
+  console.error('Building the web app. The first time takes a minute or two.');
   execSync(`npx expo export --platform web --output-dir "${OUTPUT}"`, {
     cwd: join(ROOT, 'frontend'),
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    // Standard output belongs to whatever runs this, such as `npm pack`.
-    stdio: ['ignore', process.stderr, process.stderr],
+    stdio: 'pipe',
+    encoding: 'utf8',
   });
   const files = filesUnder(OUTPUT).filter((file) => file !== WORKER);
   await Promise.all(files.filter((file) => /\.(js|css|html|ttf|wasm)$/.test(file)).map(compress));

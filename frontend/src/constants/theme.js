@@ -39,6 +39,8 @@ export const RADIUS = { control: 8, card: 12, pill: 20 };
 
 export const SIZE = { touch: 44, control: 48, sheet: 640 };
 
+export const TAB_BAR = { height: 56, labelSize: 11 };
+
 export const SHADOW = {
   card: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.1)' },
   raised: { boxShadow: '0 1px 8px rgba(0, 0, 0, 0.22)' },

@@ -1,29 +1,39 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../common/components/Icon';
 import { useTone } from '../common/hooks/useTone';
-import { COLORS, TONES, TYPE } from '../constants/theme';
+import { COLORS, LAYOUT, TAB_BAR, TONES } from '../constants/theme';
 import { HEADER_OPTIONS } from './screenOptions';
-
-const TAB_BAR_HEIGHT = 56;
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
+
+/** On the web a hidden tab stays in the page, where the keyboard could still reach it. */
+function TabScene({ children }) {
+  return (
+    <View inert={!useIsFocused()} style={LAYOUT.fill}>
+      {children}
+    </View>
+  );
+}
 
 function Tabs({ tabs }) {
   const accent = useTone();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={(scene) => <TabScene>{scene.children}</TabScene>}
       screenOptions={{
         headerTitleStyle: HEADER_OPTIONS.headerTitleStyle,
         tabBarActiveTintColor: accent.text,
         tabBarInactiveTintColor: COLORS.secondary,
         tabBarBadgeStyle: { backgroundColor: TONES.danger.fill },
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: TYPE.caption.fontSize },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarLabelStyle: { fontSize: TAB_BAR.labelSize },
+        tabBarStyle: { height: TAB_BAR.height + insets.bottom },
       }}
     >
       {tabs.map(({ name, icon, component, ...options }) => (

@@ -6,6 +6,8 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // Each test is a new install.
 beforeEach(async () => {
+  // Answers from a real server arrive when they will, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   jest.clearAllMocks();
   await Promise.all([AsyncStorage.clear(), tokenStore.clear()]);
 });

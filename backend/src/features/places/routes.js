@@ -29,7 +29,7 @@ export function placeRoutes(app, ctx) {
       schema: {
         summary: 'Resolve typed text from verified centers’ names and addresses',
         querystring: record({ q: line(LIMITS.searchLength), ...pagingQuery }, ['q']),
-        response: { 200: pageOf(record({ label: text, ...point })) },
+        response: { 200: pageOf(record({ label: text, name: text, address: text, ...point })) },
       },
     },
     async ({ query }) => slicePage(await searchPlaces(ctx, query.q), query),

@@ -43,6 +43,8 @@ function toPlaces(words, centers, text) {
     )
     .map(({ name, address, city, lat, lng }) => ({
       label: joined([name, address, city], ', '),
+      name,
+      address: joined([address, city], ', '),
       lat,
       lng,
     }));

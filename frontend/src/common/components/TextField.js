@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 68, paddingVertical: SPACE.md, textAlignVertical: 'top' },
+  multiline: { minHeight: 68, maxHeight: 160, paddingVertical: SPACE.md, textAlignVertical: 'top' },
 });

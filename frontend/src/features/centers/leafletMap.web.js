@@ -96,7 +96,6 @@ export function createMap(surface, tell) {
   }
 
   map.setView([0, 0], 2).addLayer(outlines);
-  map.on('dragstart', () => tell('onDrag'));
   map.on('moveend', () => {
     surface.style.background =
       map.getZoom() < COARSEST_STREET_ZOOM ? COLORS.mapWater : COLORS.mapLand;

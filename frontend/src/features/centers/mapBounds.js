@@ -4,6 +4,8 @@ import { LIMITS } from '#rules/limits';
 const KM_PER_DEGREE = 111.2;
 const NEIGHBORHOOD_KM = 1.5;
 const SMALLEST_RADIUS_KM = 2;
+// As a share of the view.
+const NOTICEABLE_SHIFT = 0.1;
 
 export const COUNTRY = { south: 24, north: 50, west: -125, east: -66 };
 
@@ -43,4 +45,17 @@ export function placeOf(view) {
     Math.hypot((view.north - view.south) * KM_PER_DEGREE, widthOf(view) * kmPerLng(lat)) / 2;
   const radius_km = Math.min(Math.max(Math.ceil(km), SMALLEST_RADIUS_KM), LIMITS.searchRadiusKm);
   return { label: 'Map area', lat, lng: wrapped(view.west + widthOf(view) / 2), radius_km };
+}
+
+/** Whether a view is worth a search of its own, being off the place or far wider than its search. */
+export function showsOtherArea(view, place) {
+  const middle = placeOf(view);
+  if (!place) return middle.radius_km < LIMITS.searchRadiusKm;
+  const offCenter = Math.max(
+    Math.abs(middle.lat - place.lat) / (view.north - view.south),
+    Math.abs(wrapped(middle.lng - place.lng)) / widthOf(view),
+  );
+  return (
+    offCenter > NOTICEABLE_SHIFT || middle.radius_km > 2 * (place.radius_km ?? LIMITS.usualRadiusKm)
+  );
 }

@@ -52,9 +52,8 @@ function Pin({ pin, look, onPress }) {
 /**
  * @param focus the bounds to show; the map moves whenever it is a new object
  * @param onViewChange is given the bounds in view each time the map comes to rest
- * @param onDrag says that the parent moved the map
  */
-export function CenterMap({ focus, place, pins, selectedId, onPinPress, onViewChange, onDrag }) {
+export function CenterMap({ focus, place, pins, selectedId, onPinPress, onViewChange }) {
   const map = useRef(null);
   const [isReady, setIsReady] = useState(false);
 
@@ -72,7 +71,6 @@ export function CenterMap({ focus, place, pins, selectedId, onPinPress, onViewCh
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       onMapReady={() => setIsReady(true)}
-      onPanDrag={onDrag}
       onRegionChangeComplete={(region) => onViewChange(toBounds(region))}
     >
       {place && (

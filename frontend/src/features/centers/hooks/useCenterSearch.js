@@ -31,12 +31,12 @@ export function useCenterSearch() {
   const sort = useSelector(selectSort);
   const kept = useSelector(selectChoice);
   const { data: family, isLoading } = useChildrenQuery();
-  const [centersToday, setCentersToday] = useState(null);
+  const [centers, setCenters] = useState({ today: null, heardAt: 0 });
   const [deniedAt, setDeniedAt] = useState();
   useDeviceStart();
 
   // "Today" is the centers' own, once some have answered.
-  const today = centersToday ?? phoneDate();
+  const today = centers.today ?? phoneDate();
   const chosen = childrenOf(kept, family ?? []);
   const choice = { ...kept, child_ids: idsOf(chosen), date: dateOf(kept, today) };
   const asked = {
@@ -53,9 +53,11 @@ export function useCenterSearch() {
   // An earlier answer may stand in while the next one loads, but not in place of a failure.
   const listings = useLoadedRows(query.error ? query.currentData : query.data);
 
-  // The earliest, so that results on both sides of a zone's edge agree whatever their order.
-  const answeredToday = listings?.map((listing) => listing.today).sort()[0];
-  if (answeredToday && answeredToday !== centersToday) setCentersToday(answeredToday);
+  // Only a newer answer counts: a cached one from before midnight would turn the date back.
+  const answeredToday = query.currentData?.pages[0].items.map((listing) => listing.today).sort()[0];
+  if (answeredToday && query.fulfilledTimeStamp > centers.heardAt) {
+    setCenters({ today: answeredToday, heardAt: query.fulfilledTimeStamp });
+  }
 
   async function locate() {
     const here = await devicePlace();

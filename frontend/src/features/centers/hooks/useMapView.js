@@ -1,7 +1,15 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { usePinsQuery } from '../api/centersApi';
-import { boundsAround, boundsShowing, COUNTRY, onGlobe, padded, placeOf } from '../mapBounds';
+import {
+  boundsAround,
+  boundsShowing,
+  COUNTRY,
+  onGlobe,
+  padded,
+  placeOf,
+  showsOtherArea,
+} from '../mapBounds';
 import { REFRESH_SPOTS } from './useCenterSearch';
 
 const NO_PINS = [];
@@ -13,10 +21,9 @@ const isOneAddress = ({ south, north, west, east }) =>
 
 /** What the map shows, and which center is selected on it and in the list. */
 export function useMapView({ place, params, query, listings }, { onOpen, onSearchAt }) {
-  const [focus, setFocus] = useState(place ? boundsAround(place) : COUNTRY);
+  const [focus, setFocus] = useState(place ? boundsAround(place, place.radius_km) : COUNTRY);
   const [framedPlace, setFramedPlace] = useState(null);
-  const [view, setView] = useState(null);
-  const [wasMoved, setWasMoved] = useState(false);
+  const [{ view, focusThen }, setRest] = useState({});
   const [selection, setSelection] = useState(null);
   const pinsQuery = usePinsQuery(
     view && params ? { ...view, ...params } : skipToken,
@@ -28,9 +35,8 @@ export function useMapView({ place, params, query, listings }, { onOpen, onSearc
   // A new place is framed once its results are in. A searched area is in view already.
   if (place !== framedPlace && query.currentData) {
     setFramedPlace(place);
-    setWasMoved(false);
     setSelection(null);
-    if (!place.radius_km || !wasMoved) setFocus(boundsShowing(place, listings));
+    if (!place.radius_km) setFocus(boundsShowing(place, listings));
   }
 
   function handlePinPress(pin) {
@@ -42,7 +48,6 @@ export function useMapView({ place, params, query, listings }, { onOpen, onSearc
       onSearchAt({ label: 'Map area', lat: pin.lat, lng: pin.lng });
     } else {
       setFocus(padded(pin.bounds));
-      setWasMoved(true);
     }
   }
 
@@ -52,10 +57,11 @@ export function useMapView({ place, params, query, listings }, { onOpen, onSearc
     if (!ownPin(listing.id)) setFocus(boundsAround(listing, CLOSE_UP_KM));
   }
 
+  const isAtRest = focusThen === focus && place === framedPlace;
   return {
     selectedId: selection?.id,
     pinned: selection?.byPin ? ownPin(selection.id) : undefined,
-    movedTo: wasMoved && view ? placeOf(view) : null,
+    movedTo: isAtRest && showsOtherArea(view, place) ? placeOf(view) : null,
     select: ({ id }) => setSelection({ id }),
     show,
     mapProps: {
@@ -64,8 +70,7 @@ export function useMapView({ place, params, query, listings }, { onOpen, onSearc
       pins,
       selectedId: selection?.id,
       onPinPress: handlePinPress,
-      onDrag: () => setWasMoved(true),
-      onViewChange: (bounds) => setView(onGlobe(bounds)),
+      onViewChange: (bounds) => setRest({ view: onGlobe(bounds), focusThen: focus }),
     },
   };
 }
