@@ -7,8 +7,8 @@ import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-import { addDays, utcDateOf } from '#rules/calendar';
 import { addParent } from '../backend/test/support/fixtures.js';
+import { inDays } from '../backend/test/support/today.js';
 
 const ROOT = join(import.meta.dirname, '..');
 const scratch = mkdtempSync(join(tmpdir(), 'dropcare-package-'));
@@ -42,13 +42,12 @@ async function checkWebApp(url) {
 }
 
 async function checkBooking(url) {
-  const today = utcDateOf(Date.now());
   const parent = await addParent(url);
-  await parent.addChild({ birth_date: addDays(today, -700) });
+  await parent.addChild({ birth_date: inDays(-700) });
   const [place] = (await parent.ok.get('/places?q=Acorn House')).items;
   const [center] = (await parent.ok.get(`/centers?lat=${place.lat}&lng=${place.lng}`)).items;
   await parent.enroll(center);
-  assert.equal((await parent.book(center, { date: addDays(today, 3) })).status, 'confirmed');
+  assert.equal((await parent.book(center, { date: inDays(3) })).status, 'confirmed');
 }
 
 async function checkInstall(name, source) {

@@ -4,13 +4,8 @@ import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import { upload } from './support/careDay.js';
 import { createClient } from './support/client.js';
-import {
-  assertFailed,
-  inDays,
-  operatorWorld,
-  runCommand,
-  scratchFolder,
-} from './support/command.js';
+import { assertFailed, operatorWorld, runCommand, scratchFolder } from './support/command.js';
+import { inDays } from './support/today.js';
 import { worldFor } from './support/world.js';
 
 const onPostgres = Boolean(process.env.TEST_POSTGRES_URL);

@@ -5,7 +5,8 @@ import Papa from 'papaparse';
 import { TEST_TOKENS } from '#rules/testCards';
 import { table } from '../src/platform/database/index.js';
 import { assertRefused } from './support/client.js';
-import { assertFailed, eventOn, inDays, operatorWorld, startCommand } from './support/command.js';
+import { assertFailed, eventOn, operatorWorld, startCommand } from './support/command.js';
+import { inDays } from './support/today.js';
 
 const date = inDays(5);
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { weekdayOf } from '#rules/calendar';
-import { assertFailed, csvOf, inDays, operatorWorld } from './support/command.js';
+import { assertFailed, csvOf, operatorWorld } from './support/command.js';
+import { inDays } from './support/today.js';
 
 const EXAMPLE = fileURLToPath(new URL('../../examples/centers.csv', import.meta.url));
 const date = inDays(5);

@@ -9,13 +9,10 @@ import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import Papa from 'papaparse';
-import { addDays, utcDateOf } from '#rules/calendar';
+import { inDays } from './today.js';
 import { worldFor } from './world.js';
 
 const BIN = fileURLToPath(new URL('../../bin/dropcare.js', import.meta.url));
-
-/** The command reads the system's clock, so its tests count their dates from the real today. */
-export const inDays = (days) => addDays(utcDateOf(Date.now()), days);
 
 export const startCommand = (settings, args) =>
   spawn(process.execPath, [BIN, ...args], { env: settings });
