@@ -67,6 +67,7 @@ test('a pin selects its row, a second tap opens the center, and a row selects it
   await expect(centerRow(page, cheap)).toHaveAttribute('aria-current', 'true');
   await expect(centerRow(page, cheap)).toBeInViewport();
 
+  await tap(page, 'Raise or lower the list');
   await tap(page, 'Show Cheap on the map');
   await tap(page, 'Show Dear on the map');
   await pin(page, dear).click();

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
+import { Platform } from 'react-native';
 import { tokenStore } from '../../src/api/tokenStore';
 import { App } from '../../src/App';
 
@@ -46,7 +47,7 @@ export async function openApp(person) {
     await AsyncStorage.setItem('dropcare.cache', JSON.stringify({ profile: person.profile }));
   }
   render(<App />);
-  await screen.findAllByRole('button');
+  await screen.findAllByRole(/^(button|tab)$/);
 }
 
 /** Waits for a control to be there and enabled, and presses it. */
@@ -54,8 +55,9 @@ export async function tap(name, role = 'button') {
   fireEvent.press(await waitFor(() => screen.getByRole(role, { name, disabled: false })));
 }
 
-export const openTab = async (name) =>
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(,|$)`)));
+// A tab is a labelled button on iOS, and has a role of its own on Android.
+export const openTab = (name) =>
+  tap(new RegExp(`^${name}(, |$)`), Platform.OS === 'ios' ? 'button' : 'tab');
 
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

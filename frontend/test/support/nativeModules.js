@@ -66,6 +66,7 @@ jest.mock('@gorhom/bottom-sheet', () => {
   return {
     __esModule: true,
     default: BottomSheet,
+    useBottomSheet: () => ({}),
     useBottomSheetScrollableCreator: () => undefined,
   };
 });

@@ -75,15 +75,3 @@ export function planDay({
     },
   };
 }
-
-/** The other kind of care, where it gives as much for no more: `{slot, price_cents}`, or null. */
-export function priceAdvice(plan, slot, quoted) {
-  const other = {
-    full_day: !slot.full_day,
-    start_time: slot.start_time,
-    end_time: plan.day.close_time,
-  };
-  const { price_cents } = plan.check(other);
-  if (slot.full_day) return price_cents < quoted.price_cents ? { slot: other, price_cents } : null;
-  return price_cents <= quoted.price_cents ? { slot: other, price_cents } : null;
-}

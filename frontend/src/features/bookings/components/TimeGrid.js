@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../common/components/AppText';
 import { Segmented } from '../../../common/components/Segmented';
 import { Tappable } from '../../../common/components/Tappable';
+import { useSteadyHandler } from '../../../common/hooks/useSteadyHandler';
 import { clockTime } from '../../../common/utils/words';
 import { ACCENTS, COLORS, LAYOUT, RADIUS, SPACE } from '../../../constants/theme';
 import { dropOffCells, pickUpCells } from '../timeCells';
@@ -12,40 +13,49 @@ const ACCENT = ACCENTS.parent;
 const WIDTH_PER_COLUMN = 90;
 const MOST_COLUMNS = 4;
 
-function Cell({ cell: { time, note, change, wanted }, isEdge, isInside, width, onPress }) {
+// Its props are plain values, so that a tap redraws only the cells that it changes.
+const Cell = memo(function Cell({
+  time,
+  note,
+  isPickable,
+  offersOthers,
+  isEdge,
+  isInside,
+  width,
+  onPress,
+}) {
   const label = `${clockTime(time)}, ${note}`;
-  const colors = isEdge
-    ? [COLORS.onFill, COLORS.onFill]
-    : [change ? COLORS.title : COLORS.secondary, isInside ? ACCENT.text : COLORS.secondary];
+  const timeColor = isPickable ? COLORS.title : COLORS.secondary;
+  const noteColor = isInside ? ACCENT.text : COLORS.secondary;
   return (
     <View style={[styles.place, { width }]}>
       <Tappable
-        aria-label={wanted ? `${label}. See other options` : label}
+        aria-label={offersOthers ? `${label}. See other options` : label}
         aria-current={isEdge}
-        disabled={!change && !wanted}
-        onPress={onPress}
+        disabled={!isPickable && !offersOthers}
+        onPress={() => onPress(time)}
         style={[
           styles.cell,
-          !change && styles.unpickable,
+          !isPickable && styles.unpickable,
           isInside && styles.inside,
           isEdge && styles.edge,
         ]}
       >
         <AppText
           variant="label"
-          color={colors[0]}
+          color={isEdge ? COLORS.onFill : timeColor}
           centered
-          style={!change && !isEdge && styles.quiet}
+          style={!isPickable && styles.quiet}
         >
           {clockTime(time)}
         </AppText>
-        <AppText variant="caption" color={colors[1]} centered>
+        <AppText variant="caption" color={isEdge ? COLORS.onFill : noteColor} centered>
           {note}
         </AppText>
       </Tappable>
     </View>
   );
-}
+});
 
 /** The day by the half hour. A tap sets the drop-off and the next the pick-up; a full one offers others. */
 export function TimeGrid({ plan, slot, isBookable, childCount, onChange, onWanted }) {
@@ -59,11 +69,12 @@ export function TimeGrid({ plan, slot, isBookable, childCount, onChange, onWante
   const cells =
     edge === 'start_time' ? dropOffCells(plan, slot, childCount) : pickUpCells(plan, slot);
 
-  function press({ change, wanted }) {
+  const press = useSteadyHandler((time) => {
+    const { change, wanted } = cells.find((cell) => cell.time === time);
     if (!change) return onWanted(wanted);
     onChange(change);
     setEdge(slot.full_day ? 'start_time' : 'end_time');
-  }
+  });
 
   return (
     <View style={LAYOUT.stack}>
@@ -86,11 +97,14 @@ export function TimeGrid({ plan, slot, isBookable, childCount, onChange, onWante
         {cells.map((cell) => (
           <Cell
             key={cell.time}
-            cell={cell}
+            time={cell.time}
+            note={cell.note}
+            isPickable={Boolean(cell.change)}
+            offersOthers={Boolean(cell.wanted)}
             width={`${100 / columns - 0.01}%`}
             isEdge={isBookable && cell.time === slot[edge]}
             isInside={isBookable && cell.time >= slot.start_time && cell.time <= slot.end_time}
-            onPress={() => press(cell)}
+            onPress={press}
           />
         ))}
       </View>

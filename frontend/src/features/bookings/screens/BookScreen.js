@@ -6,12 +6,14 @@ import { FailureNotice, Notice } from '../../../common/components/Notice';
 import { PopupSheet } from '../../../common/components/PopupSheet';
 import { QueryState } from '../../../common/components/QueryState';
 import { ScreenFrame, WaitingScreen } from '../../../common/components/ScreenFrame';
+import { useSteadyHandler } from '../../../common/hooks/useSteadyHandler';
 import { useCenterQuery } from '../../centers/api/centersApi';
 import { hoursOf } from '../../centers/choice';
 import { ChildChips, DateStrip, KindOfCare } from '../../centers/components/ChoiceControls';
 import { useChildrenQuery } from '../../children/api/childrenApi';
 import { Alternatives, OTHERS_TITLE } from '../components/Alternatives';
 import { BookFooter } from '../components/BookFooter';
+import { PriceAdvice } from '../components/PriceAdvice';
 import { QuoteCard } from '../components/QuoteCard';
 import { TimeGrid } from '../components/TimeGrid';
 import { useBookingDraft } from '../hooks/useBookingDraft';
@@ -41,10 +43,10 @@ function BookingForm({ navigation, center, family, start }) {
     navigation.navigate('Pay', { checkoutId });
   }
 
-  function change(changed) {
+  const change = useSteadyHandler((changed) => {
     if (error) clearError();
     draft.change(changed);
-  }
+  });
 
   function holdChoice() {
     const request = requestFor(slot);
@@ -71,6 +73,7 @@ function BookingForm({ navigation, center, family, start }) {
     ) : (
       <>
         <FailureNotice error={error} />
+        {quoted?.seats && <PriceAdvice plan={plan} slot={slot} quoted={quoted} onChange={change} />}
         <BookFooter
           quoted={isCurrent ? quoted : null}
           onContinue={holdChoice}
@@ -108,9 +111,7 @@ function BookingForm({ navigation, center, family, start }) {
         </Card>
       )}
       {plan?.refusal && <Card title={OTHERS_TITLE}>{othersFor(asChosen)}</Card>}
-      {quoted?.seats && (
-        <QuoteCard plan={plan} slot={slot} quoted={quoted} chosen={chosen} onChange={change} />
-      )}
+      {quoted?.seats && <QuoteCard slot={slot} quoted={quoted} chosen={chosen} />}
       {wanted && (
         <PopupSheet title={OTHERS_TITLE} onClose={() => setWanted(null)}>
           {othersFor(wanted)}

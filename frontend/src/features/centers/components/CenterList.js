@@ -5,6 +5,7 @@ import { ActionButton } from '../../../common/components/ActionButton';
 import { AppText } from '../../../common/components/AppText';
 import { CardList } from '../../../common/components/CardList';
 import { Notice } from '../../../common/components/Notice';
+import { useSteadyHandler } from '../../../common/hooks/useSteadyHandler';
 import { counted } from '../../../common/utils/words';
 import { COLORS, LAYOUT, SPACE } from '../../../constants/theme';
 import { CityList } from '../../places/components/CityList';
@@ -43,23 +44,25 @@ function Heading({ search: { place, listings, query, sort } }) {
 /**
  * The results, or the way to some.
  *
- * @param pinned the listing whose pin was tapped, which joins the list if its page is not loaded
+ * @param pinned the listing whose pin was tapped, which leads the list, since a lowered sheet
+ *   cannot be scrolled on a phone
  */
 export function CenterList({ search, selectedId, pinned, onOpen, onShow, ...list }) {
   const dispatch = useDispatch();
   const scroller = useRef(null);
-  const { place, listings, query, isLocationOff } = search;
+  const { place, sort, listings, query, isLocationOff } = search;
+
+  const open = useSteadyHandler(onOpen);
+  const show = useSteadyHandler(onShow);
 
   const rows = useMemo(() => {
     if (!place) return NO_ROWS;
-    const isMissing = pinned && listings?.every(({ id }) => id !== pinned.id);
-    return isMissing ? [pinned, ...listings] : listings;
+    return pinned ? [pinned, ...(listings ?? []).filter(({ id }) => id !== pinned.id)] : listings;
   }, [place, listings, pinned]);
-  const pinnedIndex = rows?.findIndex(({ id }) => id === pinned?.id) ?? -1;
 
   useEffect(() => {
-    if (pinnedIndex >= 0) scroller.current.scrollToIndex({ index: pinnedIndex, animated: true });
-  }, [pinnedIndex, pinned?.id]);
+    scroller.current.scrollToOffset({ offset: 0 });
+  }, [pinned?.id, place, sort]);
 
   return (
     <CardList
@@ -71,8 +74,8 @@ export function CenterList({ search, selectedId, pinned, onOpen, onShow, ...list
         <CenterRow
           listing={listing}
           isSelected={listing.id === selectedId}
-          onOpen={onOpen}
-          onShow={onShow}
+          onOpen={open}
+          onShow={onShow && show}
         />
       )}
       header={
@@ -82,7 +85,7 @@ export function CenterList({ search, selectedId, pinned, onOpen, onShow, ...list
               Location is off for this app. Allow it in your settings, or search an address.
             </Notice>
           )}
-          <HomeShortcuts />
+          {!pinned && <HomeShortcuts />}
           <Heading search={search} />
         </>
       }

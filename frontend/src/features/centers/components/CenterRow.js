@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../common/components/ActionButton';
 import { AppText } from '../../../common/components/AppText';
@@ -9,7 +10,7 @@ import { COLORS, LAYOUT, SPACE, TYPE } from '../../../constants/theme';
 import { listingWords } from '../listingWords';
 
 /** A center that cannot take the booking loses its card and its price, and says why. */
-export function CenterRow({ listing, isSelected, onOpen, onShow }) {
+export const CenterRow = memo(function CenterRow({ listing, isSelected, onOpen, onShow }) {
   const { name, address, distance_m, open_time, close_time } = listing;
   const { price, priceNote, status } = listingWords(listing);
 
@@ -51,7 +52,7 @@ export function CenterRow({ listing, isSelected, onOpen, onShow }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: 0, borderWidth: 2, borderColor: 'transparent' },

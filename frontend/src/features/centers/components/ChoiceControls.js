@@ -1,5 +1,6 @@
 // The controls that Home and Book share for choosing who and when.
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addDays } from '#rules/calendar';
 import { LIMITS } from '#rules/limits';
@@ -40,13 +41,18 @@ export function ChildChips({ family, chosenIds, onChange, onLeave }) {
           onPress={() => toggle(id)}
         />
       ))}
-      <Chip label="Add a child" icon="add" onPress={addChild} />
+      <Chip
+        label={family.length > 0 ? 'Add' : 'Add a child'}
+        aria-label="Add a child"
+        icon="add"
+        onPress={addChild}
+      />
     </View>
   );
 }
 
 /** @param center if given, its closed days cannot be picked */
-export function DateStrip({ today, date, center, onChange }) {
+export const DateStrip = memo(function DateStrip({ today, date, center, onChange }) {
   const soon = Array.from({ length: DAYS_IN_STRIP }, (_, days) => addDays(today, days));
   const options = [...new Set([...soon, date])].map((value) => {
     const disabled = Boolean(center) && isClosedOn(center, value);
@@ -73,7 +79,7 @@ export function DateStrip({ today, date, center, onChange }) {
       />
     </View>
   );
-}
+});
 
 const KINDS_OF_CARE = [
   { value: false, label: 'Hourly' },

@@ -1,6 +1,6 @@
-import BottomSheet, { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import BottomSheet, { useBottomSheet, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { COLORS, LAYOUT, RADIUS, SHADOW, SPACE } from '../../../constants/theme';
 import { CenterList } from './CenterList';
 import { CenterMap } from './CenterMap';
@@ -12,10 +12,17 @@ function SheetBackground({ style }) {
 }
 
 function SheetHandle() {
+  const { animatedIndex, snapToIndex } = useBottomSheet();
   return (
-    <View style={styles.handle}>
+    <Pressable
+      role="button"
+      aria-label="Raise or lower the list"
+      hitSlop={SPACE.md}
+      style={styles.handle}
+      onPress={() => snapToIndex(animatedIndex.get() < 0.5 ? 1 : 0)}
+    >
       <View style={styles.grip} />
-    </View>
+    </Pressable>
   );
 }
 
@@ -70,7 +77,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.pill,
     backgroundColor: COLORS.screen,
   },
-  handle: { alignItems: 'center', padding: SPACE.sm },
+  handle: { alignItems: 'center', padding: SPACE.md },
   grip: { width: 36, height: SPACE.xs, borderRadius: SPACE.xs, backgroundColor: COLORS.outline },
-  list: { padding: SPACE.lg, paddingTop: SPACE.sm },
+  list: { padding: SPACE.lg, paddingTop: SPACE.xs, userSelect: 'none' },
 });

@@ -51,9 +51,12 @@ export function useMapView({ place, params, query, listings }, { onOpen, onSearc
     }
   }
 
+  // A row that came to the top by its pin stays there when it is tapped.
+  const select = ({ id }) => setSelection((before) => (before?.id === id ? before : { id }));
+
   /** Selects a row's pin, closing in on it if it is out of view or inside a cluster. */
   function show(listing) {
-    setSelection({ id: listing.id });
+    select(listing);
     if (!ownPin(listing.id)) setFocus(boundsAround(listing, CLOSE_UP_KM));
   }
 
@@ -62,7 +65,7 @@ export function useMapView({ place, params, query, listings }, { onOpen, onSearc
     selectedId: selection?.id,
     pinned: selection?.byPin ? ownPin(selection.id) : undefined,
     movedTo: isAtRest && showsOtherArea(view, place) ? placeOf(view) : null,
-    select: ({ id }) => setSelection({ id }),
+    select,
     show,
     mapProps: {
       focus,
