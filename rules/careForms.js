@@ -41,7 +41,7 @@ export const mayCollect = (name, { parent_name, pickup_persons }) =>
 const overrideFields = {
   override_reason: optionalText(REASON_LENGTH).when('$needsOverride', {
     is: true,
-    then: (reason) => reason.required('Say why there is no code or listed person to go by.'),
+    then: (reason) => reason.required('Give a reason for the override.'),
   }),
   // An override states that the ID was checked, so only a denial of it is refused.
   id_checked: boolean()

@@ -11,7 +11,21 @@ export function presentStay(stay, now) {
   const hasSafetyCard = showsSafetyCard(stay, now);
   const isEarly = status === 'confirmed' && now < stay.starts_at;
   return {
-    ...stay,
+    // Named one by one, since adding to a spread copy of so wide a row is slow.
+    id: stay.id,
+    child_id: stay.child_id,
+    child_name: stay.child_name,
+    parent_id: stay.parent_id,
+    parent_name: stay.parent_name,
+    center_id: stay.center_id,
+    room_id: stay.room_id,
+    room_name: stay.room_name,
+    date: stay.date,
+    full_day: stay.full_day,
+    start_time: stay.start_time,
+    end_time: stay.end_time,
+    enrollment_id: stay.enrollment_id,
+    enrollment_status: stay.enrollment_status,
     status,
     start: toInstant(stay.starts_at),
     end: toInstant(stay.ends_at),

@@ -44,7 +44,8 @@ export async function toStoredPhoto(bytes) {
     image
       .resize(PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .jpeg({ quality: JPEG_QUALITY })
+      // Optimizing the coding would hold the whole picture in memory.
+      .jpeg({ quality: JPEG_QUALITY, optimizeCoding: false })
       .toBuffer()
       .catch(refuseAsDamaged),
   );

@@ -96,7 +96,7 @@ export function HandoverControls({ card, action, qrToken, onDone }) {
       {isOneTap && (
         <View style={LAYOUT.row}>
           <AppText variant="note" style={LAYOUT.fill}>
-            Dropped off by {card.parent_name}
+            Dropping off: {card.parent_name}
           </AppText>
           <ActionButton
             title="Change"

@@ -11,7 +11,7 @@ import { OverCapacity } from '../components/OverCapacity';
 
 function RoomCard({ room, onPress }) {
   const { label } = AGE_GROUPS[room.age_group];
-  const title = room.name.toLowerCase() === label.toLowerCase() ? label : `${room.name} (${label})`;
+  const title = room.name.toLowerCase() === label.toLowerCase() ? label : `${label}: ${room.name}`;
   const prices = `${money(room.price_hour_cents, room.currency)} an hour · ${money(room.price_day_cents, room.currency)} a day`;
   return (
     <Card onPress={onPress}>

@@ -15,8 +15,8 @@ export const HANDOVERS = {
   },
 };
 
-/** A scan's or a handover's failure, in the front desk's words if it is for lack of a connection. */
-export const atTheDesk = (error, action = 'check-in') =>
+/** A handover's failure, in the front desk's words if it is for lack of a connection. */
+export const atTheDesk = (error, action) =>
   error?.code === OFFLINE.code ? { ...error, message: HANDOVERS[action].offline } : error;
 
 /** The icon and words of a recorded handover. */

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { COLORS, RADIUS } from '../../../constants/theme';
+import { COLORS, RADIUS, SIZE } from '../../../constants/theme';
 
 const LANDSCAPE = 4 / 3;
 const TALLEST = 3 / 4;
@@ -36,5 +36,10 @@ export function photoFrame(style, aspectRatio = LANDSCAPE) {
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', borderRadius: RADIUS.control, backgroundColor: COLORS.muted },
+  frame: {
+    width: '100%',
+    maxWidth: SIZE.sheet,
+    borderRadius: RADIUS.control,
+    backgroundColor: COLORS.muted,
+  },
 });

@@ -37,6 +37,9 @@ export function CenterGalleryScreen() {
   const footer =
     photos.length < CENTER_PHOTOS ? (
       <>
+        {upload.isSuccess && photos.at(-1)?.key === upload.data.key && !draft.failure && (
+          <Notice tone="success" title="Photo added." />
+        )}
         <FailureNotice error={draft.failure} />
         <FailureNotice error={upload.error} onRetry={() => send(draft.uri)} />
         <PhotoSources
