@@ -32,7 +32,8 @@ function SwitchRow({ title, detail, isOn, onChange }) {
         <InfoRow title={title} detail={detail} />
       </Tappable>
       <Switch
-        aria-label={title}
+        // Unlike a View, the phone's Switch does not translate aria-label.
+        accessibilityLabel={title}
         value={isOn}
         disabled={!isOnline}
         onValueChange={onChange}
