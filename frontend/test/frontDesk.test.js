@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { dialLink } from '../src/features/attendance/components/PeopleCard';
+import { dialLink } from '../src/common/utils/dialing';
 import { addCenter, addStaff, call, openApp, openTab, tap, type } from './support/app';
 import { bookedToday, cameraPermission, checkedIn, showCode } from './support/careDay';
 

@@ -9,6 +9,7 @@ import { ScreenFrame, WaitingScreen } from '../../../common/components/ScreenFra
 import { useServerTime } from '../../../common/hooks/useServerTime';
 import { money } from '../../../common/utils/words';
 import { LAYOUT } from '../../../constants/theme';
+import { CallRow } from '../../centers/components/CallRow';
 import { enrollmentParams } from '../../enrollment/enrollmentParams';
 import { statusNow } from '../bookingState';
 import { BookAgainButton } from '../components/BookAgainButton';
@@ -81,7 +82,7 @@ export function BookingDetailScreen({ navigation, route }) {
           <BookingStatus booking={booking} />
         </View>
         <StaySummary bookings={[booking]} />
-        {center.phone ? <InfoRow icon="call-outline" title={center.phone} /> : null}
+        <CallRow phone={center.phone} />
         {booking.checked_in_at && (
           <InfoRow
             icon="images-outline"

@@ -14,6 +14,7 @@ import { useChildrenQuery } from '../../children/api/childrenApi';
 import { CenterPhotos } from '../../media/components/CenterPhotos';
 import { useCenterQuery } from '../api/centersApi';
 import { dateOf } from '../choice';
+import { CallRow } from '../components/CallRow';
 import { RoomPrices } from '../components/RoomPrices';
 import { selectChoice } from '../redux/searchSlice';
 
@@ -84,7 +85,7 @@ export function CenterDetailScreen({ navigation, route }) {
               : 'Until drop-off'
           }
         />
-        {center.phone ? <InfoRow icon="call-outline" title={center.phone} /> : null}
+        <CallRow phone={center.phone} />
       </Card>
       <RoomPrices rooms={center.rooms} family={family} date={dateOf(choice, center.today)} />
     </ScreenFrame>
