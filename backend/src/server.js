@@ -10,6 +10,9 @@ import { startJobs } from './platform/jobs.js';
 import { sendOutbox } from './platform/realtime/outbox.js';
 import { openSockets } from './platform/realtime/sockets.js';
 
+// After a restart every app reconnects at once, and one that finds the queue full waits seconds.
+const CONNECTION_BACKLOG = 4096;
+
 export const JOBS = [
   ...features.flatMap((feature) => feature.jobs ?? []),
   { run: sendOutbox, everyMs: 250 },
@@ -36,7 +39,7 @@ export async function startServer(ctx, { jobs = JOBS } = {}) {
   });
 
   const url = await app
-    .listen({ port: ctx.config.port, host: ctx.config.host })
+    .listen({ port: ctx.config.port, host: ctx.config.host, backlog: CONNECTION_BACKLOG })
     .catch(async (error) => {
       await sockets.close();
       throw error;
