@@ -5,6 +5,7 @@ import {
   button,
   centerRow,
   enroll,
+  field,
   fill,
   openTab,
   payByCard,
@@ -109,3 +110,16 @@ for (const viewport of [
     await inspect(page, 'child', button(page, 'Save child'));
   });
 }
+
+test('with a keyboard’s height taken away, the focused field and the main action stay in view', async ({
+  world,
+  open,
+}) => {
+  const page = await open(await world.addParent());
+  await tap(page, 'Add child');
+  const phone = field(page, 'Emergency contact 1 phone');
+  await phone.click();
+  await page.setViewportSize({ width: 390, height: 480 });
+  await expect(phone).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'Save child')).toBeInViewport({ ratio: 1 });
+});

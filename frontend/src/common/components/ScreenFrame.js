@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useHeaderHeight } from '@react-navigation/elements';
-import { use } from 'react';
+import { use, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, LAYOUT, SPACE } from '../../constants/theme';
+import { useInputInView } from '../hooks/useInputInView';
 import { OfflineBanner } from './OfflineBanner';
 import { QueryState } from './QueryState';
 
@@ -14,6 +15,9 @@ import { QueryState } from './QueryState';
  * @param scrolls false for content that scrolls by itself, such as a list
  */
 export function ScreenFrame({ footer, scrolls = true, scrollRef, children }) {
+  const ownRef = useRef(null);
+  const scroller = scrollRef ?? ownRef;
+  const inputInView = useInputInView(scroller);
   const insets = useSafeAreaInsets();
   const bottom = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
 
@@ -27,7 +31,8 @@ export function ScreenFrame({ footer, scrolls = true, scrollRef, children }) {
       <OfflineBanner />
       {scrolls ? (
         <ScrollView
-          ref={scrollRef}
+          ref={scroller}
+          {...inputInView}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
