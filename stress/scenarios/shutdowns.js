@@ -14,7 +14,7 @@ const allHaveBegun = (rig, checkouts) =>
   });
 
 export const shutdowns = {
-  short: { times: 2 },
+  short: { times: 1 },
   full: { times: 10 },
   // Requests that arrive after a process has closed its port.
   tolerates: ['unreachable'],
