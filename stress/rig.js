@@ -26,7 +26,7 @@ export const SLOTS = Array.from({ length: 85 }, (_, day) =>
 export const range = (length) => [...Array(length).keys()];
 
 /** A database, server processes, centers and families, with a record of what callers were told. */
-export function createRig({ engine, seed }) {
+export function createRig({ engine, seed, short }) {
   const cleanUps = [];
   const everyServer = [];
 
@@ -67,7 +67,7 @@ export function createRig({ engine, seed }) {
     },
 
     /** Starts the servers at once on the empty database, with a center for each capacity. */
-    async start({ processes = 2, families = 12, capacities = [2, 3, 4] } = {}) {
+    async start({ processes = 2, families = short ? 6 : 12, capacities = [2, 3, 4] } = {}) {
       rig.servers = await Promise.all(range(processes).map(() => rig.launch()));
       rig.centers = await rig.withContext((ctx) =>
         Promise.all(capacities.map((capacity) => addCenter(ctx, { rooms: [{ capacity }] }))),

@@ -10,7 +10,7 @@ const PROBLEMS_SHOWN = 10;
 const { name, engine, short, seed } = JSON.parse(process.argv[2]);
 const scenario = SCENARIOS[name];
 const size = short ? 'short' : 'full';
-const rig = createRig({ engine, seed });
+const rig = createRig({ engine, seed, short });
 
 process.on('exit', rig.dismantle);
 for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) process.on(event, () => process.exit(1));

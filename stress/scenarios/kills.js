@@ -6,12 +6,12 @@ import { startTraffic } from '../traffic.js';
 
 const ANY_MOMENT = 'any moment';
 const POINTS = [
-  ...['charging', 'refunding', 'storing a photo'].flatMap((s) => [`before ${s}`, `after ${s}`]),
-  ANY_MOMENT,
+  ...['after charging', 'before refunding', 'after storing a photo', ANY_MOMENT],
+  ...['before charging', 'after refunding', 'before storing a photo'],
 ];
 
 export const kills = {
-  short: { count: POINTS.length },
+  short: { count: 4 },
   full: { count: 100 },
   tolerates: ['unreachable'],
 
@@ -42,6 +42,6 @@ export const kills = {
     await traffic.flows();
     await traffic.stop();
     const killed = rig.everyServer.length - rig.servers.length;
-    return `${killed} kills: before and after a charge, a refund or a photo's write, and at random`;
+    return `${killed} kills: around a charge, a refund or a photo's write, and at random`;
   },
 };

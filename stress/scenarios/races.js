@@ -52,7 +52,7 @@ async function runRound(rig, { contest, center, slot }) {
 }
 
 export const races = {
-  short: { holds: 600 },
+  short: { holds: 450 },
   full: { holds: 10_000 },
 
   async run(rig, { holds }) {

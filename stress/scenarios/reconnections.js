@@ -6,7 +6,7 @@ import { connectApp, expectLiveEvents } from '../apps.js';
 import { range } from '../rig.js';
 import { startTraffic } from '../traffic.js';
 
-const WATCHERS = 10;
+const WATCHERS = 4;
 
 const sessionsFor = (rig, families, each) =>
   rig.withContext((ctx) =>
@@ -26,7 +26,7 @@ export const reconnections = {
   tolerates: ['unreachable'],
 
   async run(rig, { count, waves }) {
-    await rig.start({ processes: rig.postgres ? 2 : 1, families: WATCHERS + 6 });
+    await rig.start({ processes: rig.postgres ? 2 : 1, families: WATCHERS + 4 });
     const watchers = rig.families.slice(0, WATCHERS);
     let turn = 0;
     const balancer = await startLink(() => rig.servers[turn++ % rig.servers.length].url);

@@ -20,7 +20,7 @@ export const shutdowns = {
   tolerates: ['unreachable'],
 
   async run(rig, { times }) {
-    await rig.start();
+    await rig.start({ families: PAYERS + 4 });
     const traffic = startTraffic(rig, rig.families.slice(PAYERS));
 
     for (let round = 0; round < times; round += 1) {
