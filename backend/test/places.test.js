@@ -32,8 +32,20 @@ async function assertFirst(label, ...typed) {
 test('a postcode is placed among its centers, which are listed after it', async () => {
   assert.deepEqual(await placesFor('20020'), [
     { label: 'Washington, DC 20020', lat: 38.5, lng: -76.5 },
-    { label: 'Acorn House, 2801 STANTON RD, SE, Washington', lat: 38, lng: -77 },
-    { label: 'Birch Corner, 1400 Good Hope Road Southeast, Washington', lat: 39, lng: -76 },
+    {
+      label: 'Acorn House, 2801 STANTON RD, SE, Washington',
+      name: 'Acorn House',
+      address: '2801 STANTON RD, SE, Washington',
+      lat: 38,
+      lng: -77,
+    },
+    {
+      label: 'Birch Corner, 1400 Good Hope Road Southeast, Washington',
+      name: 'Birch Corner',
+      address: '1400 Good Hope Road Southeast, Washington',
+      lat: 39,
+      lng: -76,
+    },
   ]);
   await assertFirst('Washington, DC 20020', ' 20020 ', '20020-1234', 'DC 20020');
   await assertFirst('Portland, ME 04101', '04101');
