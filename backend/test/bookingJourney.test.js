@@ -42,3 +42,15 @@ test('the same server does it all on an in-memory database', async (t) => {
     await worldFor(t, { config: { databaseUrl: null, sqliteFile: IN_MEMORY } }),
   );
 });
+
+test('a POST with no body is taken whatever type it names, and a body must be JSON', async (t) => {
+  const world = await worldFor(t);
+  const post = async (type, body) => {
+    const { token } = await world.addParent();
+    const headers = { authorization: `Bearer ${token}`, 'content-type': type };
+    return (await fetch(`${world.url}/auth/sign-out`, { method: 'POST', headers, body })).status;
+  };
+  assert.equal(await post('application/json'), 204);
+  assert.equal(await post('application/x-www-form-urlencoded'), 204);
+  assert.equal(await post('application/x-www-form-urlencoded', 'a=1'), 415);
+});

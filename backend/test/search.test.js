@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { queryOf } from './support/client.js';
 import { CARE_DATE } from './support/fixtures.js';
 import { assertHas, assertInvalid, held, hours } from './support/probes.js';
-import { sharedWorld } from './support/world.js';
+import { sharedWorld, worldFor } from './support/world.js';
 
 const world = await sharedWorld();
 const HERE = { lat: 38.86, lng: -76.98 };
@@ -177,4 +177,28 @@ test('a search and a map view reach across the 180th meridian', async () => {
   assert.equal(namesOf(await search({ lat: -16.8, lng: 179.99 })), 'East West');
   const pins = await list('/centers/pins', { south: -17, north: -16, west: 179.8, east: -179.8 });
   assert.deepEqual(pins.map(({ name }) => name).sort(), ['East', 'West']);
+});
+
+test('a small cluster carries the offer of its cheapest center that has room', async (t) => {
+  const world = await worldFor(t);
+  for (const [price_hour_cents, capacity] of [
+    [1500, 5],
+    [1200, 2],
+    [900, 0],
+  ]) {
+    await world.addCenter({ rooms: [{ price_hour_cents, capacity }] });
+  }
+  const parent = await world.addFamily();
+  const view = { south: 38, north: 39, west: -77.5, east: -76.5 };
+  const choice = {
+    child_id: parent.child.id,
+    date: CARE_DATE,
+    start_time: '09:00',
+    end_time: '12:00',
+  };
+  const { items } = await parent.ok.get(`/centers/pins?${queryOf({ ...view, ...choice })}`);
+  assert.deepEqual(
+    items.map(({ count, offer }) => [count, offer.price_cents, offer.spots]),
+    [[3, 3600, 2]],
+  );
 });

@@ -60,7 +60,8 @@ export const findCenterWithRooms = async (db, id, wanted) =>
 
 const cellsSql = (closures) => `
   SELECT MIN(CAST(id AS TEXT)) AS id, COUNT(*) AS count, AVG(lat) AS lat, AVG(lng) AS lng,
-    MIN(lat) AS south, MAX(lat) AS north, MIN(lng) AS west, MAX(lng) AS east, weekdays, dates
+    MIN(lat) AS south, MAX(lat) AS north, MIN(lng) AS west, MAX(lng) AS east, weekdays, dates,
+    CASE WHEN COUNT(*) <= :few THEN string_agg(CAST(id AS TEXT), ' ') ELSE '' END AS ids
   FROM (
     SELECT id, lat, lng, ${closures} FROM centers
     WHERE verified AND lat BETWEEN :south AND :north
@@ -77,13 +78,16 @@ const CELLS_BY_CLOSURES = cellsSql(
 /**
  * The centers in a view, which can be all there are, counted in cells of a `{width, height}` in
  * degrees, from south to north. With `byClosures`, a cell's centers all close on the same days.
- * Bounds that cross the 180th meridian have `west` greater than `east`.
+ * A cell of `few` centers or less lists their `ids`. Bounds that cross the 180th meridian have
+ * `west` greater than `east`.
  */
-export async function findCellsInView(db, { south, north, west, east }, size, byClosures) {
+export async function findCellsInView(db, view, size, { byClosures, few }) {
+  const { south, north, west, east } = view;
   const [from, until] = west <= east ? [west, east] : [-180, 180];
-  const params = { south, north, west, east, from, until, ...size };
+  const params = { south, north, west, east, from, until, few, ...size };
   const cells = await db.all(byClosures ? CELLS_BY_CLOSURES : CELLS, params);
   for (const cell of cells) {
+    cell.ids = cell.ids.split(' ');
     cell.closed_weekdays = JSON.parse(cell.weekdays);
     cell.closed_dates = JSON.parse(cell.dates);
   }

@@ -43,7 +43,7 @@ export function centerRoutes(app, ctx) {
               type: 'number',
               exclusiveMinimum: 0,
               maximum: LIMITS.searchRadiusKm,
-              default: 25,
+              default: LIMITS.usualRadiusKm,
             },
             sort: { ...oneOf(['distance', 'price']), default: 'distance' },
             ...searchFields,

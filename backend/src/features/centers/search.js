@@ -50,7 +50,7 @@ export function toListing(center, { choice, priced, wanted: { ages, now } }) {
 }
 
 // Sorting is stable, so equal prices stay nearest first, and centers with no price come last.
-function byPrice(priced) {
+export function byPrice(priced) {
   const price = (listing) =>
     (priced ? listing.offer?.price_cents : listing.from_hour_cents) ?? Number.MAX_SAFE_INTEGER;
   return (a, b) => price(a) - price(b);

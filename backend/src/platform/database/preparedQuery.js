@@ -21,6 +21,7 @@ function rowReader(columns) {
 /**
  * pg's own query has the server describe its columns each time it runs, which for a few rows costs
  * more than the rows do. This one asks once, and keeps the answer on its `{name, text}`.
+ * It overrides pg's inner methods, which is why package.json names one exact version of pg.
  */
 export class PreparedQuery extends pg.Query {
   found = [];

@@ -46,16 +46,14 @@ export async function createHttpApp(ctx) {
     throw notFound('address');
   });
 
-  // Many clients name JSON on every POST, also on one that takes no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body ? parseJson(request, body, done) : done(null, undefined),
-  );
-
   const fixedHeaders = { ...securityHeaders(config), 'cache-control': 'no-store' };
   app.addHook('onRequest', (request, reply, done) => {
     // The app counts deadlines down by this clock, not by the phone's.
     reply.headers(fixedHeaders).header('x-server-time', clock.now());
+    // Many clients name a type on every POST, also on one that has no body.
+    const { headers } = request.raw;
+    const isEmpty = !headers['transfer-encoding'] && !Number(headers['content-length']);
+    if (isEmpty) delete headers['content-type'];
     done();
   });
   app.addHook('onResponse', logRequest);
