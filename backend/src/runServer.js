@@ -1,6 +1,5 @@
 import { openContext } from './platform/context.js';
 import { keepHeapSmall } from './platform/heap.js';
-import { startServer } from './server.js';
 
 // With the wait for a connection, this stays under the 15 seconds for which the app waits.
 const QUERY_TIMEOUT_MS = 7000;
@@ -25,7 +24,11 @@ function die(log, details, message) {
  */
 export async function runServer(config, { prepare, onListening } = {}) {
   keepHeapSmall();
-  const ctx = await openContext({ ...config, queryTimeoutMs: QUERY_TIMEOUT_MS });
+  // The code loads while the database answers.
+  const [ctx, { startServer }] = await Promise.all([
+    openContext({ ...config, queryTimeoutMs: QUERY_TIMEOUT_MS }),
+    import('./server.js'),
+  ]);
   const { log } = ctx;
   // Node's own report would print the row that a driver attaches to its error.
   process.on('unhandledRejection', (err) => log.error({ err }, 'unhandled rejection'));

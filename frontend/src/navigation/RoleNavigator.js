@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../common/components/Icon';
@@ -20,7 +21,8 @@ function TabScene({ children }) {
   );
 }
 
-function Tabs({ tabs }) {
+// Memoized, or every screen that opens above the tabs would redraw them.
+const Tabs = memo(function Tabs({ tabs }) {
   const accent = useTone();
   const insets = useSafeAreaInsets();
   return (
@@ -51,7 +53,7 @@ function Tabs({ tabs }) {
       ))}
     </Tab.Navigator>
   );
-}
+});
 
 /**
  * A role's bottom tabs, under one stack of the screens that open from them. Those cover the tab

@@ -1,4 +1,4 @@
-import { Semaphore } from 'async-mutex';
+import { Mutex } from 'async-mutex';
 import { PHOTO_EDGE_PIXELS, PHOTO_REFUSALS } from '#rules/careForms';
 import { UserError } from '../../platform/errors.js';
 
@@ -12,7 +12,8 @@ const OTHER_PIXELS = 13_000_000;
 
 const JPEG_QUALITY = 82;
 
-const decoders = new Semaphore(2);
+// One picture at a time bounds the server's memory.
+const decoder = new Mutex();
 
 export const photoRefusal = (code, status = 400) =>
   new UserError(status, code, PHOTO_REFUSALS[code], { fields: { file: PHOTO_REFUSALS[code] } });
@@ -40,7 +41,7 @@ export async function toStoredPhoto(bytes) {
   const mostPixels = format === 'jpeg' && !isProgressive ? BASELINE_JPEG_PIXELS : OTHER_PIXELS;
   if (width * height > mostPixels) throw photoRefusal('too_many_pixels');
 
-  return decoders.runExclusive(() =>
+  return decoder.runExclusive(() =>
     image
       .resize(PHOTO_EDGE_PIXELS, PHOTO_EDGE_PIXELS, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
