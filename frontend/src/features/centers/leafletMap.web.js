@@ -23,7 +23,7 @@ function element(text, style) {
 
 const CAPTION = { fontSize: '11px', lineHeight: '14px', color: COLORS.secondary };
 
-function pinIcon({ name, count }, { text, color, fill, edge }) {
+function pinIcon({ name, offer }, { text, color, fill, edge }) {
   const html = element('', { display: 'flex', flexDirection: 'column', alignItems: 'center' });
   html.append(
     element(text, {
@@ -36,7 +36,7 @@ function pinIcon({ name, count }, { text, color, fill, edge }) {
       fontSize: `${TYPE.label.fontSize}px`,
       fontWeight: TYPE.label.fontWeight,
     }),
-    element(name ?? `${count} centers`, {
+    element(name ?? (offer ? '' : 'centers'), {
       ...CAPTION,
       maxWidth: '76px',
       overflow: 'hidden',
