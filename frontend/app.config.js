@@ -84,6 +84,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
   ],
-  experiments: { baseUrl: '/app' },
+  // Set by the web build alone: on a phone it would become part of each asset's path.
+  experiments: { baseUrl: process.env.WEB_BASE_PATH },
   extra: { apiUrl, hasAndroidMapsKey: Boolean(androidMapsKey) },
 };

@@ -45,7 +45,7 @@ if (changedAt(`${WORKER}.gz`) < Math.max(...sources.map(changedAt))) {
   console.error('Building the web app. The first time takes a minute or two.');
   execSync(`npx expo export --platform web --output-dir "${OUTPUT}"`, {
     cwd: join(ROOT, 'frontend'),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', WEB_BASE_PATH: '/app' },
     stdio: 'pipe',
     encoding: 'utf8',
   });
