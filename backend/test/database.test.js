@@ -50,6 +50,29 @@ test('a transaction that goes on after a failed statement succeeds only if it wa
   assert.deepEqual(await stored(), status === 'fulfilled' ? ['a'] : []);
 });
 
+test('a transaction that goes on after its first statement failed is stored whole or not at all', async () => {
+  let working;
+  const attempt = db.transaction((tx) => {
+    working = (async () => {
+      await tx.get('SELECT no_such_column FROM notes').catch(() => {});
+      for (const word of ['a', 'b']) await tx.run(ADD, { word });
+    })();
+    return working;
+  });
+  const [status] = await statuses([attempt]);
+  await statuses([working]);
+  assert.deepEqual(await stored(), status === 'fulfilled' ? ['a', 'b'] : []);
+});
+
+test('a statement that was skipped after another failed works the next time', async () => {
+  const COUNT = 'SELECT COUNT(*) AS notes FROM notes';
+  const attempt = db.transaction((tx) =>
+    Promise.all([tx.get('SELECT no_such_column FROM notes'), tx.get(COUNT)]),
+  );
+  await assert.rejects(attempt, /no_such_column/);
+  assert.deepEqual(await db.transaction((tx) => tx.get(COUNT)), { notes: 0 });
+});
+
 test('a transaction that has ended runs nothing more', async () => {
   const ended = await db.transaction(async (tx) => tx);
   await assert.rejects(ended.run(ADD, { word: 'a' }), /has ended/);

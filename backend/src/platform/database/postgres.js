@@ -1,7 +1,7 @@
 import knex from 'knex';
 import pg from 'pg';
 import { inBatches } from './batches.js';
-import { PreparedQuery } from './preparedQuery.js';
+import { createBatchRunner } from './queryBatch.js';
 
 const MIGRATION_LOCK = 2027_0106;
 const CONNECT_TIMEOUT_MS = 5000;
@@ -20,44 +20,15 @@ const [BEGIN, COMMIT, ROLLBACK] = ['BEGIN', 'COMMIT', 'ROLLBACK'].map((text) => 
   reusable: true,
 }));
 
-function numberParameters(text) {
-  let count = 0;
-  return text.replaceAll('?', () => `$${++count}`);
-}
+const isOutage = ({ couldNotConnect, code, message }) =>
+  couldNotConnect || OUTAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message);
 
-/** Holds a connection's output back until the end of this tick, so that it leaves as one packet. */
-function cork({ connection: { stream } }) {
-  if (stream.writableCorked) return;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-}
-
-function createExecutor() {
-  const prepared = new Map();
-
-  function prepare({ text, reusable }) {
-    if (!reusable) return { text: numberParameters(text) };
-    if (!prepared.has(text)) {
-      prepared.set(text, { name: `q${prepared.size}`, text: numberParameters(text) });
-    }
-    return prepared.get(text);
-  }
-
-  return (client, statement) =>
-    new Promise((resolve, reject) => {
-      const query = new PreparedQuery(prepare(statement), statement.values, (error, result) => {
-        if (error) reject(error);
-        else resolve({ rows: query.found, changes: result.rowCount, command: result.command });
-      });
-      cork(client);
-      client.query(query);
-    });
-}
+const fulfilled = (value) => ({ status: 'fulfilled', value });
 
 function createPool(url, queryTimeoutMs, log) {
   const pool = new pg.Pool({
     connectionString: url,
-    // Statements that are started together share one round trip, and still run in order.
+    // A batch need not wait for the answer to the one before it.
     pipeline: true,
     keepAlive: true,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
@@ -73,48 +44,62 @@ function createPool(url, queryTimeoutMs, log) {
 
 export function openPostgres(url, queryTimeoutMs, log) {
   const pool = createPool(url, queryTimeoutMs, log);
-  const executeOn = createExecutor();
-  const connect = () =>
-    pool.connect().catch((error) => {
+  const runBatch = createBatchRunner();
+
+  /**
+   * Lends `use` a connection's `run(statements)`. Once a batch has failed, nothing more runs on the
+   * connection, and it is closed.
+   */
+  async function withConnection(use) {
+    const client = await pool.connect().catch((error) => {
       throw Object.assign(error, { couldNotConnect: true });
     });
-
-  /** Each statement commits by itself. A connection on which one failed is not used again. */
-  async function executeEach(statements) {
-    const client = await connect();
-    const outcomes = await Promise.allSettled(statements.map((each) => executeOn(client, each)));
-    client.release(outcomes.find((outcome) => outcome.reason)?.reason);
-    return outcomes;
+    let fault;
+    async function run(statements) {
+      if (fault) throw fault;
+      return runBatch(client, statements).catch((error) => Promise.reject((fault = error)));
+    }
+    try {
+      return await use(run);
+    } finally {
+      client.release(fault);
+    }
   }
 
-  const read = inBatches(READS_PER_BATCH, executeEach);
-  // A write can wait for a lock, so nothing queues behind it.
-  const write = inBatches(1, executeEach);
+  const runAlone = (statement) => withConnection(async (run) => (await run([statement]))[0]);
+
+  const read = inBatches(READS_PER_BATCH, async (statements) => {
+    try {
+      return (await withConnection((run) => run(statements))).map(fulfilled);
+    } catch (error) {
+      if (statements.length === 1 || isOutage(error)) throw error;
+      // One caller's bad statement must not fail the others.
+      return Promise.allSettled(statements.map(runAlone));
+    }
+  });
 
   return {
     name: 'postgres',
     lockClause: 'FOR NO KEY UPDATE',
-    execute: (statement) => (statement.writes ? write(statement) : read(statement)),
+    // A write can wait for a lock, so nothing queues behind it.
+    execute: (statement) => (statement.writes ? runAlone(statement) : read(statement)),
 
-    async transaction(work) {
-      const client = await connect();
-      const execute = (statement) => executeOn(client, statement);
-      let fault;
-      try {
-        const [, { result, lastWrites }] = await Promise.all([execute(BEGIN), work(execute)]);
-        const answers = await Promise.all([...lastWrites, COMMIT].map(execute));
-        // After any failed statement PostgreSQL answers COMMIT with a rollback, not an error.
-        if (answers.at(-1).command !== 'COMMIT')
-          throw new Error('The transaction was rolled back.');
-        return result;
-      } catch (error) {
-        if (error instanceof pg.DatabaseError) fault = error;
-        await execute(ROLLBACK).catch((failure) => (fault = failure));
-        throw error;
-      } finally {
-        client.release(fault);
-      }
-    },
+    transaction: (work) =>
+      withConnection(async (run) => {
+        // Statements that are started together share one round trip, and still run in order.
+        const execute = inBatches(Infinity, async (batch) => (await run(batch)).map(fulfilled));
+        try {
+          const [, { result, lastWrites }] = await Promise.all([execute(BEGIN), work(execute)]);
+          const answers = await Promise.all([...lastWrites, COMMIT].map(execute));
+          // After any failed statement PostgreSQL answers COMMIT with a rollback, not an error.
+          if (answers.at(-1).command !== 'COMMIT')
+            throw new Error('The transaction was rolled back.');
+          return result;
+        } catch (error) {
+          await execute(ROLLBACK).catch(() => {});
+          throw error;
+        }
+      }),
 
     migrate: (runMigrations) =>
       runMigrations(
@@ -123,8 +108,7 @@ export function openPostgres(url, queryTimeoutMs, log) {
         `SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`,
       ),
 
-    isOutage: ({ couldNotConnect, code, message }) =>
-      couldNotConnect || OUTAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message),
+    isOutage,
     forgetDeleted: async () => {},
     close: () => pool.end(),
   };
