@@ -28,6 +28,9 @@ export const slotCovers = (slot, time) => slot.start_time <= time && time < slot
 
 /** The spots that are free for the whole of a slot. */
 export function spotsThroughout(segments, slot) {
-  const spots = segments.filter((s) => slotCovers(slot, s.start_time)).map((s) => s.spots);
-  return spots.length > 0 ? Math.min(...spots) : 0;
+  let fewest = null;
+  for (const { start_time, spots } of segments) {
+    if (slotCovers(slot, start_time)) fewest = Math.min(fewest ?? spots, spots);
+  }
+  return fewest ?? 0;
 }

@@ -1,6 +1,5 @@
 // All zone arithmetic lives here. The app does none, because Hermes lacks the Intl data for it.
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { LRUCache } from 'lru-cache';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toMinutes, toTime, utcDateOf } from '#rules/calendar';
 import { STEP_TIMES } from '#rules/slots';
 
@@ -10,9 +9,13 @@ const KEPT_PER_ZONE = 1000;
 function remembered(compute) {
   const caches = new Map();
   return (zone, key) => {
-    if (!caches.has(zone)) caches.set(zone, new LRUCache({ max: KEPT_PER_ZONE }));
     const cache = caches.get(zone);
-    return cache.get(key) ?? cache.set(key, compute(zone, key)).get(key);
+    const known = cache?.get(key);
+    if (known) return known;
+    const value = compute(zone, key);
+    if (cache?.size < KEPT_PER_ZONE) cache.set(key, value);
+    else caches.set(zone, new Map([[key, value]]));
+    return value;
   };
 }
 

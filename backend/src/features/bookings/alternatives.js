@@ -24,9 +24,8 @@ export async function findAlternatives(ctx, parentId, centerId, choice) {
     (s) => s.status !== 'pending_payment',
   );
 
-  const wantedOn = (date) => ({ date, ages: agesOn(children, date), now });
   const centerOn = async (date) =>
-    found(await findCenterWithRooms(db, centerId, wantedOn(date)), 'center');
+    found(await findCenterWithRooms(db, centerId, { date, now }), 'center');
 
   function optionsAt(center, option) {
     const quoted = quoteAt(center, option, agesOn(children, option.date), now);
@@ -59,12 +58,10 @@ export async function findAlternatives(ctx, parentId, centerId, choice) {
     nextDays.push(...optionsAt(await centerOn(date), { ...choice, date }));
   }
 
-  const around = await findNearestCenters(
-    db,
-    circleAround(center, NEARBY_KM),
-    NEAREST_TRIED,
-    wantedOn(choice.date),
-  );
+  const around = await findNearestCenters(db, circleAround(center, NEARBY_KM), NEAREST_TRIED, {
+    date: choice.date,
+    now,
+  });
   const nearby = around
     .filter(({ id }) => id !== centerId)
     .flatMap((other) => optionsAt(other, choice));

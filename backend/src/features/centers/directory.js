@@ -3,7 +3,7 @@
 // changes, and every request reads the revision afresh, together with the bookings.
 import { LRUCache } from 'lru-cache';
 
-// About 2 KB each.
+// About 2 KB each. The oldest goes first, since noting each use would slow every search.
 const kept = new LRUCache({ max: 15_000 });
 
 const CENTERS = `
@@ -26,9 +26,9 @@ async function load(db, ids) {
   const rooms = await db.all(ROOMS, { ids });
 
   const roomsOf = new Map(ids.map((id) => [id, []]));
-  for (const room of rooms) roomsOf.get(room.center_id).push({ ...room, stays: null });
+  for (const room of rooms) roomsOf.get(room.center_id).push({ ...room, segments: null });
   const centers = rows.map((row) =>
-    compact({ ...row, rooms: roomsOf.get(row.id), nearness: null }),
+    compact({ ...row, rooms: roomsOf.get(row.id), nearness: null, stays: null }),
   );
   for (const center of centers) kept.set(center.id, center);
   return new Map(centers.map((center) => [center.id, center]));
@@ -39,7 +39,7 @@ async function load(db, ids) {
  * requests: copy one before changing it.
  */
 export async function lookUpCenters(db, references) {
-  const centers = references.map(({ id }) => kept.get(id));
+  const centers = references.map(({ id }) => kept.peek(id));
   const isCurrent = (reference, index) => centers[index]?.revision === reference.revision;
   if (references.every(isCurrent)) return centers;
 

@@ -1,17 +1,22 @@
-import { ageInMonths } from '#rules/age';
+import { ageInMonths, roomTakesAge } from '#rules/age';
 import { quote } from '#rules/quote';
 import { slotOn } from '#rules/slots';
 import { freeSegments } from '#rules/spots';
 import { invalid } from '../../platform/errors.js';
 import { centerDay } from './day.js';
+import { staysIn } from './queries.js';
 
 export const agesOn = (children, date) =>
   children.map((child) => ageInMonths(child.birth_date, date));
 
-export const withSegments = (rooms, fromTime, toTime) =>
-  rooms.map((room) => ({
-    segments: freeSegments(room.capacity, room.stays, fromTime, toTime),
+export const roomsFor = ({ rooms }, ages) =>
+  rooms.filter((room) => ages.some((age) => roomTakesAge(room, age)));
+
+/** The rooms that take any of the ages, each with its spots from one time to another. */
+export const roomsWithSpots = (center, ages, fromTime, toTime) =>
+  roomsFor(center, ages).map((room) => ({
     ...room,
+    segments: freeSegments(room.capacity, staysIn(center, room), fromTime, toTime),
   }));
 
 /** Whether a request names hours or a full day. */
@@ -31,7 +36,7 @@ export function requireSlot({ date, full_day, start_time, end_time }) {
 export function quoteAt(center, choice, ages, now) {
   const day = centerDay(center, choice.date, now);
   const slot = slotOn(day, choice);
-  const rooms = withSegments(center.rooms, slot.start_time, slot.end_time);
+  const rooms = roomsWithSpots(center, ages, slot.start_time, slot.end_time);
   const { refusal, seats, spots, price_cents } = quote({ day, slot, rooms, ages });
   return { day, slot, refusal, seats, spots, price_cents };
 }

@@ -1,5 +1,5 @@
 import { findCellsInView, findCentersWithRooms } from './queries.js';
-import { byPrice, isListed, readSearch, toListing } from './search.js';
+import { byPrice, isListed, readAges, readSearch, toListing } from './search.js';
 
 // How many price pins fit across and down a phone's map without touching.
 const COLUMNS = 5;
@@ -52,18 +52,18 @@ function toPin(cluster, listings) {
 
 /** Every match in view: a listing with `count: 1`, or a cluster with its `bounds`. */
 export async function findPins(ctx, parentId, query) {
-  const search = await readSearch(ctx, parentId, query);
+  const search = readSearch(ctx, query);
   const size = pinSize(query);
   const few = search.priced ? PRICED_CLUSTER : 1;
-  const cells = await findCellsInView(ctx.db, query, size, {
-    byClosures: Boolean(search.openOn),
-    few,
-  });
+  const [ages, cells] = await Promise.all([
+    readAges(ctx, parentId, query),
+    findCellsInView(ctx.db, query, size, { byClosures: Boolean(search.openOn), few }),
+  ]);
   const listed = cells.filter((cell) => isListed(cell, search));
   const clusters = gather(listed, size).map(toCluster);
 
   const ids = clusters.filter(({ count }) => count <= few).flatMap((cluster) => cluster.ids);
   const centers = await findCentersWithRooms(ctx.db, ids, search.wanted);
-  const listings = new Map(centers.map((center) => [center.id, toListing(center, search)]));
+  const listings = new Map(centers.map((center) => [center.id, toListing(center, ages, search)]));
   return clusters.flatMap((cluster) => toPin(cluster, listings));
 }

@@ -1,4 +1,3 @@
-import { roomTakesAge } from '#rules/age';
 import { table } from '../../platform/database/index.js';
 import { lookUpCenters } from './directory.js';
 
@@ -8,7 +7,8 @@ const STAYS = `(
   SELECT string_agg(b.room_id || b.start_time || b.end_time, '') FROM bookings b
   WHERE b.center_id = c.id AND b.date = :date AND b.lapses_at > :now) AS stays`;
 
-function staysIn({ id }, packed) {
+/** The live stays in one of a center's rooms, on the date for which the center was read. */
+export function staysIn({ stays: packed }, { id }) {
   const stays = [];
   for (let at = packed.indexOf(id); at >= 0; at = packed.indexOf(id, at)) {
     at += id.length;
@@ -18,19 +18,16 @@ function staysIn({ id }, packed) {
 }
 
 /**
- * Runs a query for centers, and gives each with its `rooms` and their `stays`.
- * `wanted` is `{date, ages, now}`. With no ages every room is given; with no date, no stays.
+ * Runs a query for centers, and gives each with its `rooms` and what `staysIn` reads.
+ * `wanted` is `{date, now}`. With no date there are no stays.
  */
-async function readWithRooms(db, sql, params, { date = '', ages = [], now }) {
+async function readWithRooms(db, sql, params, { date = '', now }) {
   const rows = await db.all(sql, { date, now, ...params });
   const centers = await lookUpCenters(db, rows);
-  const isWanted = (room) => ages.length === 0 || ages.some((age) => roomTakesAge(room, age));
   return rows.map(({ nearness, stays }, index) => ({
     ...centers[index],
     nearness,
-    rooms: centers[index].rooms
-      .filter(isWanted)
-      .map((room) => ({ ...room, stays: staysIn(room, stays ?? '') })),
+    stays: stays ?? '',
   }));
 }
 

@@ -3,7 +3,7 @@ import { circleAround, metresAt } from '../../platform/geo.js';
 import { readCursor, toPage } from '../../platform/http/paging.js';
 import { localDate } from '../../platform/zones.js';
 import { chosenChildren } from '../children/service.js';
-import { agesOn, namesSlot, quoteAt, requireSlot, toOffer } from './offers.js';
+import { agesOn, namesSlot, quoteAt, requireSlot, roomsFor, toOffer } from './offers.js';
 import { findNearestCenters } from './queries.js';
 
 const EVERY_MATCH = { offset: 0, limit: 2 ** 31 - 1 };
@@ -12,24 +12,28 @@ const EVERY_MATCH = { offset: 0, limit: 2 ** 31 - 1 };
  * What a search asks for. With children and a slot it is `priced`, and every center answers with
  * an offer or a reason. Otherwise a date only leaves out the centers that are closed on it.
  */
-export async function readSearch(ctx, parentId, query) {
+export function readSearch({ clock }, query) {
   if (namesSlot(query)) requireSlot(query);
-  const children = await chosenChildren(ctx, parentId, query.child_id);
-  const ages = query.date ? agesOn(children, query.date) : [];
-  const priced = ages.length > 0 && namesSlot(query);
-  const now = ctx.clock.now();
+  const priced = Boolean(query.child_id) && namesSlot(query);
   return {
     choice: query,
     priced,
-    wanted: { date: priced ? query.date : undefined, ages, now },
+    wanted: { date: priced ? query.date : undefined, now: clock.now() },
     openOn: priced ? undefined : query.date,
   };
 }
 
+/** The chosen children's ages on the chosen date, or none. */
+export async function readAges(ctx, parentId, { child_id, date }) {
+  const children = await chosenChildren(ctx, parentId, child_id);
+  return date ? agesOn(children, date) : [];
+}
+
 export const isListed = (center, { openOn }) => !openOn || !isClosedOn(center, openOn);
 
-export function toListing(center, { choice, priced, wanted: { ages, now } }) {
-  const { id, name, address, city, lat, lng, open_time, close_time, rooms } = center;
+export function toListing(center, ages, { choice, priced, wanted: { now } }) {
+  const { id, name, address, city, lat, lng, open_time, close_time } = center;
+  const rooms = ages.length > 0 ? roomsFor(center, ages) : center.rooms;
   const quoted = priced ? quoteAt(center, choice, ages, now) : {};
   return {
     id,
@@ -59,19 +63,19 @@ export function byPrice(priced) {
 export async function searchCenters(ctx, parentId, query) {
   const { limit, radius_km, sort } = query;
   const [offset] = readCursor(query.cursor, ['number']) ?? [0];
-  const search = await readSearch(ctx, parentId, query);
+  const search = readSearch(ctx, query);
 
   // The database can cut the page only when nothing is left out or reordered afterwards.
   const pagesInSql = sort === 'distance' && !search.openOn;
   const window = pagesInSql ? { offset, limit: limit + 1 } : EVERY_MATCH;
-  const centers = await findNearestCenters(
-    ctx.db,
-    circleAround(query, radius_km),
-    window,
-    search.wanted,
-  );
+  const [ages, centers] = await Promise.all([
+    readAges(ctx, parentId, query),
+    findNearestCenters(ctx.db, circleAround(query, radius_km), window, search.wanted),
+  ]);
 
-  const listings = centers.filter((c) => isListed(c, search)).map((c) => toListing(c, search));
+  const listings = centers
+    .filter((center) => isListed(center, search))
+    .map((center) => toListing(center, ages, search));
   if (sort === 'price') listings.sort(byPrice(search.priced));
   return toPage(pagesInSql ? listings : listings.slice(offset), limit, () => [offset + limit]);
 }

@@ -1,9 +1,8 @@
-import { roomTakesAge } from '#rules/age';
 import { found } from '../../platform/errors.js';
 import { localDate } from '../../platform/zones.js';
 import { chosenChildren } from '../children/service.js';
 import { centerDay } from './day.js';
-import { agesOn, withSegments } from './offers.js';
+import { agesOn, roomsWithSpots } from './offers.js';
 import { findCenterWithRooms, findVerifiedCenter } from './queries.js';
 
 /** An unverified center answers 404, like one that does not exist. */
@@ -25,9 +24,7 @@ export async function getAvailability(ctx, parentId, centerId, { child_id, date 
     findCenterWithRooms(ctx.db, centerId, { date, now }),
   ]);
   const center = found(read, 'center');
-  const ages = agesOn(children, date);
   const day = centerDay(center, date, now);
-  const fitting = center.rooms.filter((room) => ages.some((age) => roomTakesAge(room, age)));
   const until = day.refusal ? day.open_time : day.close_time;
-  return { day, rooms: withSegments(fitting, day.open_time, until) };
+  return { day, rooms: roomsWithSpots(center, agesOn(children, date), day.open_time, until) };
 }
