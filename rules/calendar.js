@@ -19,10 +19,16 @@ export const dateParts = (date) => [
   pairAt(date, 8),
 ];
 
-/** Days since 1970-01-01, which was a Thursday. */
+const DAYS_BEFORE_1970 = 719_469;
+
+/** Days since 1970-01-01, which was a Thursday. Date.UTC would take several times as long. */
 function dayNumber(date) {
   const [year, month, day] = dateParts(date);
-  return Date.UTC(year, month - 1, day) / DAY_MS;
+  // Years are counted from March, so that a leap day comes last.
+  const years = month < 3 ? year - 1 : year;
+  const leapDays = Math.floor(years / 4) - Math.floor(years / 100) + Math.floor(years / 400);
+  const daysBeforeMonth = Math.floor((153 * ((month + 9) % 12) + 2) / 5);
+  return years * 365 + leapDays + daysBeforeMonth + day - DAYS_BEFORE_1970;
 }
 
 export const daysInMonth = (year, month) => new Date(Date.UTC(year, month, 0)).getUTCDate();

@@ -202,3 +202,16 @@ test('a small cluster carries the offer of its cheapest center that has room', a
     [[3, 3600, 2]],
   );
 });
+
+test('a listing has only its own fields, and a center’s text comes back as it was stored', async (t) => {
+  const own = await worldFor(t);
+  const name = 'The "Tots", {Inc.} \\ Café 🧸';
+  const { id } = await own.addCenter({ name, ...HERE, rooms: [toddlers(800)] });
+  const visitor = await own.addFamily();
+  const [listing] = (await visitor.ok.get(`/centers?${queryOf(HERE)}`)).items;
+  assertHas(listing, { id, name, ...HERE, distance_m: 0, from_hour_cents: 800, offer: null });
+  assert.equal(
+    Object.keys(listing).sort().join(' '),
+    'address city close_time currency distance_m from_hour_cents id lat lng name offer open_time refusal today',
+  );
+});

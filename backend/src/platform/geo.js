@@ -12,8 +12,14 @@ export function unitVector({ lat, lng }) {
   };
 }
 
-/** Whole metres between two points, from their nearness: the dot product of their unit vectors. */
-export const metresAt = (nearness) => Math.round(Math.acos(Math.min(nearness, 1)) * EARTH_RADIUS_M);
+/**
+ * Whole metres from a unit vector to a point, by their nearness: the dot product of their vectors.
+ */
+export function metresFrom({ x, y, z }, point) {
+  const other = unitVector(point);
+  const nearness = other.x * x + other.y * y + other.z * z;
+  return Math.round(Math.acos(Math.min(nearness, 1)) * EARTH_RADIUS_M);
+}
 
 /** A circle as a query needs it: its centre's vector, the nearness of its edge, and a box round it. */
 export function circleAround(point, radiusKm) {
@@ -21,8 +27,11 @@ export function circleAround(point, radiusKm) {
   // NaN where the circle holds a pole.
   const halfWidth = degrees(Math.asin(Math.sin(angle) / Math.cos(radians(point.lat))));
   const staysOnOneSide = Math.abs(point.lng) + halfWidth < 180;
+  const { x, y, z } = unitVector(point);
   return {
-    ...unitVector(point),
+    x,
+    y,
+    z,
     edge: Math.cos(angle),
     south: point.lat - degrees(angle),
     north: point.lat + degrees(angle),

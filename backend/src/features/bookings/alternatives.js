@@ -1,7 +1,7 @@
 import { addDays } from '#rules/calendar';
 import { shiftedSlots } from '#rules/slots';
 import { found } from '../../platform/errors.js';
-import { circleAround, metresAt } from '../../platform/geo.js';
+import { circleAround, metresFrom } from '../../platform/geo.js';
 import { agesOn, quoteAt, requireSlot } from '../centers/offers.js';
 import { findCenterWithRooms, findNearestCenters } from '../centers/queries.js';
 import { chosenChildren } from '../children/service.js';
@@ -27,6 +27,9 @@ export async function findAlternatives(ctx, parentId, centerId, choice) {
   const centerOn = async (date) =>
     found(await findCenterWithRooms(db, centerId, { date, now }), 'center');
 
+  const center = await centerOn(choice.date);
+  const circle = circleAround(center, NEARBY_KM);
+
   function optionsAt(center, option) {
     const quoted = quoteAt(center, option, agesOn(children, option.date), now);
     if (quoted.refusal || bookedElsewhere(children, paidStays, quoted)) return [];
@@ -35,7 +38,7 @@ export async function findAlternatives(ctx, parentId, centerId, choice) {
       {
         center_id: center.id,
         center_name: center.name,
-        distance_m: metresAt(center.nearness ?? 1),
+        distance_m: metresFrom(circle, center),
         ...slot,
         date: option.date,
         spots,
@@ -45,7 +48,6 @@ export async function findAlternatives(ctx, parentId, centerId, choice) {
     ];
   }
 
-  const center = await centerOn(choice.date);
   const { day, slot } = quoteAt(center, choice, agesOn(children, choice.date), now);
   const sameDay = shiftedSlots(day, slot).flatMap((other) =>
     optionsAt(center, { date: day.date, ...other }),
@@ -58,7 +60,7 @@ export async function findAlternatives(ctx, parentId, centerId, choice) {
     nextDays.push(...optionsAt(await centerOn(date), { ...choice, date }));
   }
 
-  const around = await findNearestCenters(db, circleAround(center, NEARBY_KM), NEAREST_TRIED, {
+  const around = await findNearestCenters(db, circle, NEAREST_TRIED, {
     date: choice.date,
     now,
   });

@@ -2,13 +2,15 @@
 // None is ever stale: the database gives a center a new `revision` whenever it or one of its rooms
 // changes, and every request reads the revision afresh, together with the bookings.
 import { LRUCache } from 'lru-cache';
+import { toFixedJson } from './listingJson.js';
 
 // About 2 KB each. The oldest goes first, since noting each use would slow every search.
 const kept = new LRUCache({ max: 15_000 });
 
 const CENTERS = `
-  SELECT id, revision, licence_no, name, address, city, state, postcode, phone, lat, lng, verified,
-    timezone, open_time, close_time, closed_weekdays, closed_dates, cancel_hours
+  SELECT id, CAST(revision AS TEXT) AS revision, licence_no, name, address, city, state, postcode,
+    phone, lat, lng, verified, timezone, open_time, close_time, closed_weekdays, closed_dates,
+    cancel_hours
   FROM centers WHERE id = ANY(:ids)`;
 
 const ROOMS = `
@@ -28,7 +30,7 @@ async function load(db, ids) {
   const roomsOf = new Map(ids.map((id) => [id, []]));
   for (const room of rooms) roomsOf.get(room.center_id).push({ ...room, segments: null });
   const centers = rows.map((row) =>
-    compact({ ...row, rooms: roomsOf.get(row.id), nearness: null, stays: null }),
+    compact({ ...row, rooms: roomsOf.get(row.id), fixed_json: toFixedJson(row), stays: null }),
   );
   for (const center of centers) kept.set(center.id, center);
   return new Map(centers.map((center) => [center.id, center]));

@@ -10,6 +10,7 @@ import {
   pageOf,
   record,
 } from '../../platform/http/shapes.js';
+import { writeListings } from './listingJson.js';
 import { findPins } from './pins.js';
 import { findCentersUsedBy } from './queries.js';
 import { searchCenters } from './search.js';
@@ -33,6 +34,7 @@ export function centerRoutes(app, ctx) {
     '/centers',
     {
       config: { access: 'any' },
+      serializerCompiler: () => writeListings,
       schema: {
         summary: 'Verified centers near a point',
         querystring: record(

@@ -1,5 +1,5 @@
 import { isClosedOn } from '#rules/slots';
-import { circleAround, metresAt } from '../../platform/geo.js';
+import { circleAround, metresFrom } from '../../platform/geo.js';
 import { readCursor, toPage } from '../../platform/http/paging.js';
 import { localDate } from '../../platform/zones.js';
 import { chosenChildren } from '../children/service.js';
@@ -31,8 +31,12 @@ export async function readAges(ctx, parentId, { child_id, date }) {
 
 export const isListed = (center, { openOn }) => !openOn || !isClosedOn(center, openOn);
 
-export function toListing(center, ages, { choice, priced, wanted: { now } }) {
-  const { id, name, address, city, lat, lng, open_time, close_time } = center;
+const lowerHourPrice = (lowest, { price_hour_cents }) =>
+  Math.min(lowest ?? price_hour_cents, price_hour_cents);
+
+/** Only a search in a `circle` gives a distance. */
+export function toListing(center, ages, { choice, priced, wanted: { now } }, circle) {
+  const { id, name, address, city, lat, lng, open_time, close_time, fixed_json } = center;
   const rooms = ages.length > 0 ? roomsFor(center, ages) : center.rooms;
   const quoted = priced ? quoteAt(center, choice, ages, now) : {};
   return {
@@ -44,10 +48,11 @@ export function toListing(center, ages, { choice, priced, wanted: { now } }) {
     lng,
     open_time,
     close_time,
+    fixed_json,
     today: localDate(center.timezone, now),
-    distance_m: center.nearness === undefined ? undefined : metresAt(center.nearness),
+    distance_m: circle && metresFrom(circle, center),
     currency: rooms[0]?.currency ?? null,
-    from_hour_cents: rooms.length > 0 ? Math.min(...rooms.map((r) => r.price_hour_cents)) : null,
+    from_hour_cents: rooms.reduce(lowerHourPrice, null),
     offer: toOffer(quoted),
     refusal: quoted.refusal ?? null,
   };
@@ -68,14 +73,15 @@ export async function searchCenters(ctx, parentId, query) {
   // The database can cut the page only when nothing is left out or reordered afterwards.
   const pagesInSql = sort === 'distance' && !search.openOn;
   const window = pagesInSql ? { offset, limit: limit + 1 } : EVERY_MATCH;
+  const circle = circleAround(query, radius_km);
   const [ages, centers] = await Promise.all([
     readAges(ctx, parentId, query),
-    findNearestCenters(ctx.db, circleAround(query, radius_km), window, search.wanted),
+    findNearestCenters(ctx.db, circle, window, search.wanted),
   ]);
 
   const listings = centers
     .filter((center) => isListed(center, search))
-    .map((center) => toListing(center, ages, search));
+    .map((center) => toListing(center, ages, search, circle));
   if (sort === 'price') listings.sort(byPrice(search.priced));
   return toPage(pagesInSql ? listings : listings.slice(offset), limit, () => [offset + limit]);
 }

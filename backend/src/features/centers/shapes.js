@@ -43,11 +43,12 @@ export const placedFields = {
   lng: longitude,
 };
 
-const hoursFields = { open_time: text, close_time: text, today: date };
+/** What every listing of a center shows alike. */
+export const fixedFields = { ...placedFields, open_time: text, close_time: text };
 
-export const listingFields = {
-  ...placedFields,
-  ...hoursFields,
+/** What a listing shows for one search. */
+export const searchedFields = {
+  today: date,
   distance_m: integer,
   currency: orNull(text),
   from_hour_cents: orNull(integer),
@@ -55,9 +56,11 @@ export const listingFields = {
   refusal: { ...orNull(text), description: 'The 409 code that a hold would meet' },
 };
 
+export const listingFields = { ...fixedFields, ...searchedFields };
+
 export const centerShape = record({
-  ...placedFields,
-  ...hoursFields,
+  ...fixedFields,
+  today: date,
   state: text,
   postcode: text,
   phone: text,

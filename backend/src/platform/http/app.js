@@ -1,11 +1,11 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import fastJson from 'fast-json-stringify';
 import Fastify, { LogController } from 'fastify';
 import manifest from '../../../../package.json' with { type: 'json' };
 import { notFound } from '../errors.js';
 import { errorHandler } from './errorHandling.js';
+import { jsonWriter } from './jsonWriter.js';
 import { securityHeaders } from './securityHeaders.js';
 import { createValidatorCompiler } from './validation.js';
 
@@ -18,12 +18,6 @@ function logRequest(request, reply, done) {
   const ms = Math.round(reply.elapsedTime);
   request.log.info({ method, route: routeOptions.url, status: reply.statusCode, ms }, 'request');
   done();
-}
-
-// Compiled on first use, which keeps the start of the server short.
-function compileSerializer({ schema }) {
-  let serialize;
-  return (value) => (serialize ??= fastJson(schema))(value);
 }
 
 /** Fastify with everything that does not depend on a feature. */
@@ -40,7 +34,7 @@ export async function createHttpApp(ctx) {
   });
 
   app.setValidatorCompiler(createValidatorCompiler());
-  app.setSerializerCompiler(compileSerializer);
+  app.setSerializerCompiler(({ schema }) => jsonWriter(schema));
   app.setErrorHandler(errorHandler(ctx));
   app.setNotFoundHandler(() => {
     throw notFound('address');
