@@ -54,6 +54,7 @@ export function readConfig(env = process.env) {
     dataDir,
     sqliteFile: resolve(dataDir, 'dropcare.sqlite'),
     mediaDir: resolve(dataDir, 'media'),
+    incomingDir: resolve(dataDir, 'incoming'),
     databaseUrl: readDatabaseUrl(env.DATABASE_URL),
     webDir: resolve(env.WEB_DIR || BUILT_WEB_APP),
     isProduction: env.NODE_ENV === 'production',

@@ -4,7 +4,8 @@ import { inTransaction } from '../../platform/context.js';
 import { forbidden, found, invalid, notFound } from '../../platform/errors.js';
 import { FORMATS } from '../../platform/http/shapes.js';
 import { writeMedia } from '../../platform/mediaStore.js';
-import { toStoredPhoto } from './pictures.js';
+import { convertPhoto } from './converter.js';
+import { withIncomingFile } from './incoming.js';
 import {
   deleteMedia,
   findCenterPhotos,
@@ -35,11 +36,11 @@ function readSubject(caller, fields) {
   return { kind, subject, id };
 }
 
-/** Stores an upload, `{fields, read}`, and gives its key once the file and its row are durable. */
-export async function addPhoto(ctx, caller, { fields, read }) {
+/** Stores an upload, `{fields, chunks}`, and gives its key once the file and its row are durable. */
+export async function addPhoto(ctx, caller, { fields, chunks }) {
   const { kind, subject, id } = readSubject(caller, fields);
   await subject.admit(ctx, caller, id);
-  const photo = await toStoredPhoto(await read());
+  const photo = await withIncomingFile(ctx, chunks, convertPhoto);
 
   const key = randomUUID();
   await insertFile(ctx.db, key, ctx.clock.now() + WRITING_MS);
