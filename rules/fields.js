@@ -1,6 +1,6 @@
 // The kinds of field that people type. Forms and the server check them with the same code.
-import { isPossiblePhoneNumber } from 'libphonenumber-js/min';
 import { string, ValidationError } from 'yup';
+import { isPossiblePhoneNumber } from '#rules/phoneNumbers';
 import { LIMITS } from './limits.js';
 
 // No keyboard types these. PostgreSQL cannot store NUL, nor either engine half a surrogate pair.

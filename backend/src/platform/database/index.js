@@ -17,10 +17,12 @@ async function runMigrations(migrator, lockSql) {
 }
 
 /** Only the driver that is used is loaded. */
-const openEngine = async ({ databaseUrl, sqliteFile, queryTimeoutMs }, log) =>
-  databaseUrl
-    ? (await import('./postgres.js')).openPostgres(databaseUrl, queryTimeoutMs, log)
-    : (await import('./sqlite.js')).openSqlite(sqliteFile, queryTimeoutMs);
+async function openEngine({ databaseUrl, sqliteFile, queryTimeoutMs }, log) {
+  if (!databaseUrl) return (await import('./sqlite.js')).openSqlite(sqliteFile, queryTimeoutMs);
+  // Node 20 has no navigator, and without one pg loads all of `fetch` to learn where it runs.
+  globalThis.navigator ??= { userAgent: 'Node.js' };
+  return (await import('./postgres.js')).openPostgres(databaseUrl, queryTimeoutMs, log);
+}
 
 /** Runs `work` with a transaction's `db`, and gives its result with what it left for the end. */
 async function runTransaction(work, execute, { lockClause }) {

@@ -1,8 +1,6 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import Fastify, { LogController } from 'fastify';
-import manifest from '../../../../package.json' with { type: 'json' };
 import { notFound } from '../errors.js';
 import { errorHandler } from './errorHandling.js';
 import { jsonWriter } from './jsonWriter.js';
@@ -58,12 +56,5 @@ export async function createHttpApp(ctx) {
     maxAge: 7200,
   });
   if (config.rateLimit) await app.register(rateLimit, { global: false, hook: 'preHandler' });
-  await app.register(swagger, {
-    openapi: {
-      info: { title: 'Drop Childcare Booking', version: manifest.version },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
-      security: [{ session: [] }],
-    },
-  });
   return app;
 }

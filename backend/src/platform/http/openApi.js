@@ -1,3 +1,6 @@
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import manifest from '../../../../package.json' with { type: 'json' };
 import { integer, record, text } from './shapes.js';
 
 const errorShape = record(
@@ -22,9 +25,27 @@ const inOpenApiDialect = (key, value) =>
     ? { ...value, minimum: value.exclusiveMinimum, exclusiveMinimum: true }
     : value;
 
+/** The plugin describes only the routes added after it, so it is given copies that never serve. */
+async function documentOf(routes) {
+  const unserved = () => () => {};
+  const copy = Fastify().setValidatorCompiler(unserved).setSerializerCompiler(unserved);
+  await copy.register(swagger, {
+    openapi: {
+      info: { title: 'Drop Childcare Booking', version: manifest.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+  });
+  for (const { method, url, schema } of routes) {
+    if (method !== 'HEAD') copy.route({ method, url, schema, handler: unserved });
+  }
+  await copy.ready();
+  return copy.swagger();
+}
+
 /** The routes' own description as JSON, with the error that any of them can answer. */
-export function describeApi(app) {
-  const api = app.swagger();
+export async function describeApi(routes) {
+  const api = await documentOf(routes);
   api.components.responses = {
     Error: {
       description: 'A refusal or a failure',

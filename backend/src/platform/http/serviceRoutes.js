@@ -1,10 +1,12 @@
-import { describeApi } from './openApi.js';
 import { flag, orNull, record, text } from './shapes.js';
 
 const config = { access: 'public' };
 
-/** The routes about the server itself. */
+/** The routes about the server itself. They come before those that /openapi.json is to describe. */
 export function serviceRoutes(app, ctx) {
+  const routes = [];
+  app.addHook('onRoute', (route) => routes.push(route));
+
   app.get(
     '/health',
     {
@@ -20,9 +22,12 @@ export function serviceRoutes(app, ctx) {
     },
   );
 
-  app.get('/openapi.json', { config, schema: { hide: true } }, (request, reply) =>
-    reply.type('application/json').send(describeApi(app)),
-  );
+  // Loaded and written at the first request for it, which keeps the start of the server short.
+  let document;
+  app.get('/openapi.json', { config, schema: { hide: true } }, async (request, reply) => {
+    document ??= import('./openApi.js').then(({ describeApi }) => describeApi(routes));
+    return reply.type('application/json').send(await document);
+  });
 
   app.get(
     '/config',

@@ -1,5 +1,4 @@
 import { Server } from 'socket.io';
-import { openRelay } from './relay.js';
 
 const NUDGE_DELAY_MS = 150;
 const MAX_PACKET_BYTES = 4096;
@@ -17,7 +16,9 @@ export async function openSockets(httpServer, ctx) {
     for (const client of Object.values(io.engine.clients)) client.close(true);
   }
 
-  const relay = ctx.config.databaseUrl && (await openRelay(ctx, makeAppsRefetch));
+  // Loaded only for PostgreSQL, since it brings the driver with it.
+  const relay =
+    ctx.config.databaseUrl && (await (await import('./relay.js')).openRelay(ctx, makeAppsRefetch));
   if (relay) io.adapter(relay.adapter);
   const nudges = new Map();
 
