@@ -2,6 +2,7 @@
 // None is ever stale: the database gives a center a new `revision` whenever it or one of its rooms
 // changes, and every request reads the revision afresh, together with the bookings.
 import { LRUCache } from 'lru-cache';
+import { compact } from '../../platform/heap.js';
 import { toFixedJson } from './listingJson.js';
 
 // About 2 KB each. The oldest goes first, since noting each use would slow every search.
@@ -17,9 +18,6 @@ const ROOMS = `
   SELECT id, center_id, name, age_group, min_months, max_months, capacity, price_hour_cents,
     price_day_cents, currency
   FROM rooms WHERE center_id = ANY(:ids) ORDER BY min_months, max_months, price_hour_cents, name`;
-
-// Parsed JSON shares its short strings and lies together in memory, so it is smaller and quicker.
-const compact = (value) => JSON.parse(JSON.stringify(value));
 
 /** The null fields are for a request's copy to fill in, which is far quicker than adding them. */
 async function load(db, ids) {

@@ -1,4 +1,5 @@
-import { findCellsInView, findCentersWithRooms } from './queries.js';
+import { groupBy, middleOf, readAtlas } from './atlas.js';
+import { findCentersWithRooms } from './queries.js';
 import { byPrice, isListed, readAges, readSearch, toListing } from './search.js';
 
 // How many price pins fit across and down a phone's map without touching.
@@ -15,6 +16,21 @@ const pinSize = ({ south, north, west, east }) => ({
   height: Math.max((north - south) / ROWS, LEAST_DEGREES),
 });
 
+/** A view that crosses the 180th meridian has `west` greater than `east`. */
+const isInView = ({ lat, lng }, { south, north, west, east }) =>
+  south <= lat &&
+  lat <= north &&
+  (west <= east ? west <= lng && lng <= east : west <= lng || lng <= east);
+
+/** The centers in each cell of a grid, from south to north. */
+function toCells(centers, { width, height }) {
+  // A view touches at most ROWS + 1 rows, so no two of its cells share a number.
+  const cellOf = ({ lat, lng }) => Math.floor(lng / width) * 2 * ROWS + Math.floor(lat / height);
+  return groupBy(centers, cellOf)
+    .map((members) => ({ members, ...middleOf(members) }))
+    .sort((a, b) => a.lat - b.lat || a.lng - b.lng);
+}
+
 /** Gathers each cell into the latest group whose seed is within a pin's size of it. */
 function gather(cells, { width, height }) {
   const groups = [];
@@ -29,40 +45,44 @@ function gather(cells, { width, height }) {
   return groups;
 }
 
+function boundsOf(centers) {
+  const bounds = { south: Infinity, north: -Infinity, west: Infinity, east: -Infinity };
+  for (const { lat, lng } of centers) {
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.north = Math.max(bounds.north, lat);
+    bounds.west = Math.min(bounds.west, lng);
+    bounds.east = Math.max(bounds.east, lng);
+  }
+  return bounds;
+}
+
 function toCluster(cells) {
-  const [{ id, lat, lng }] = cells;
-  const furthest = (pick, side) => pick(...cells.map((cell) => cell[side]));
-  const bounds = {
-    south: furthest(Math.min, 'south'),
-    north: furthest(Math.max, 'north'),
-    west: furthest(Math.min, 'west'),
-    east: furthest(Math.max, 'east'),
-  };
-  const count = cells.reduce((sum, cell) => sum + cell.count, 0);
   // Drawn at its seed, because seeds keep their distance from each other and middles do not.
-  return { id, lat, lng, count, bounds, ids: cells.flatMap((cell) => cell.ids) };
+  const [{ lat, lng }] = cells;
+  const members = [].concat(...cells.map((cell) => cell.members));
+  return { id: members[0].id, lat, lng, count: members.length, bounds: boundsOf(members), members };
 }
 
 function toPin(cluster, listings) {
-  const members = cluster.ids.flatMap((id) => listings.get(id) ?? []);
-  if (cluster.count === 1) return members.map((listing) => ({ count: 1, ...listing }));
-  const [{ offer, currency } = {}] = members.sort(byPrice(true));
+  const members = cluster.count <= PRICED_CLUSTER ? cluster.members : [];
+  const listed = members.flatMap(({ id }) => listings.get(id) ?? []);
+  if (cluster.count === 1) return listed.map((listing) => ({ count: 1, ...listing }));
+  const [{ offer, currency } = {}] = listed.sort(byPrice(true));
   return { offer, currency, ...cluster };
 }
 
 /** Every match in view: a listing with `count: 1`, or a cluster with its `bounds`. */
 export async function findPins(ctx, parentId, query) {
   const search = readSearch(ctx, query);
+  const [ages, atlas] = await Promise.all([readAges(ctx, parentId, query), readAtlas(ctx.db)]);
+  const matches = atlas.filter((center) => isInView(center, query) && isListed(center, search));
   const size = pinSize(query);
-  const few = search.priced ? PRICED_CLUSTER : 1;
-  const [ages, cells] = await Promise.all([
-    readAges(ctx, parentId, query),
-    findCellsInView(ctx.db, query, size, { byClosures: Boolean(search.openOn), few }),
-  ]);
-  const listed = cells.filter((cell) => isListed(cell, search));
-  const clusters = gather(listed, size).map(toCluster);
+  const clusters = gather(toCells(matches, size), size).map(toCluster);
 
-  const ids = clusters.filter(({ count }) => count <= few).flatMap((cluster) => cluster.ids);
+  const few = search.priced ? PRICED_CLUSTER : 1;
+  const ids = clusters
+    .filter(({ count }) => count <= few)
+    .flatMap(({ members }) => members.map(({ id }) => id));
   const centers = await findCentersWithRooms(ctx.db, ids, search.wanted);
   const listings = new Map(centers.map((center) => [center.id, toListing(center, ages, search)]));
   return clusters.flatMap((cluster) => toPin(cluster, listings));

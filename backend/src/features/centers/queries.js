@@ -63,42 +63,6 @@ export const findCentersWithRooms = (db, ids, wanted) => readWithRooms(db, BY_ID
 export const findCenterWithRooms = async (db, id, wanted) =>
   (await readWithRooms(db, BY_ID, { id }, wanted))[0];
 
-const cellsSql = (closures) => `
-  SELECT MIN(CAST(id AS TEXT)) AS id, COUNT(*) AS count, AVG(lat) AS lat, AVG(lng) AS lng,
-    MIN(lat) AS south, MAX(lat) AS north, MIN(lng) AS west, MAX(lng) AS east, weekdays, dates,
-    CASE WHEN COUNT(*) <= :few THEN string_agg(CAST(id AS TEXT), ' ') ELSE '' END AS ids
-  FROM (
-    SELECT id, lat, lng, ${closures} FROM centers
-    WHERE verified AND lat BETWEEN :south AND :north
-      AND (lng BETWEEN :west AND :until OR lng BETWEEN :from AND :east)
-  ) c
-  GROUP BY floor(lat / :height), floor(lng / :width), weekdays, dates ORDER BY AVG(lat), AVG(lng)`;
-
-// Without closures, the cells come from the index alone.
-const CELLS = cellsSql("'[]' AS weekdays, '[]' AS dates");
-const CELLS_BY_CLOSURES = cellsSql(
-  'CAST(closed_weekdays AS TEXT) AS weekdays, CAST(closed_dates AS TEXT) AS dates',
-);
-
-/**
- * The centers in a view, which can be all there are, counted in cells of a `{width, height}` in
- * degrees, from south to north. With `byClosures`, a cell's centers all close on the same days.
- * A cell of `few` centers or less lists their `ids`. Bounds that cross the 180th meridian have
- * `west` greater than `east`.
- */
-export async function findCellsInView(db, view, size, { byClosures, few }) {
-  const { south, north, west, east } = view;
-  const [from, until] = west <= east ? [west, east] : [-180, 180];
-  const params = { south, north, west, east, from, until, few, ...size };
-  const cells = await db.all(byClosures ? CELLS_BY_CLOSURES : CELLS, params);
-  for (const cell of cells) {
-    cell.ids = cell.ids.split(' ');
-    cell.closed_weekdays = JSON.parse(cell.weekdays);
-    cell.closed_dates = JSON.parse(cell.dates);
-  }
-  return cells;
-}
-
 export const findVerifiedCenter = (db, id) =>
   db.get(table('centers').where({ id, verified: true }));
 

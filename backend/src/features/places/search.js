@@ -1,8 +1,10 @@
 // Typed places are resolved from the verified centers' own addresses. There is no geocoder.
-import { unitVector } from '../../platform/geo.js';
-import { findCentersByWords, findCities, findCitiesByNearness } from './queries.js';
-import { shortForm, toSearchText, wordsOf } from './searchWords.js';
+import { metresFrom, unitVector } from '../../platform/geo.js';
+import { groupBy, middleOf, readAtlas } from '../centers/atlas.js';
+import { hasWords, shortForm, toSearchText, wordsOf } from './searchWords.js';
 
+// Enough to place any one city or postcode, and a bound on what one letter can match.
+const MOST_MATCHES = 1000;
 const MOST_WORDS = 12;
 const NEAREST_CITIES = 5;
 
@@ -16,31 +18,27 @@ const houseNumberOf = (address) => Number(/^(\d{1,6})[a-z]?,? +\S/i.exec(address
 
 const cityLabel = ({ city, state }) => joined([city, state], ', ');
 
-/** Groups the centers under each label that the words name, placed at the group's middle. */
-function areasNamedBy(words, centers, labelOf) {
-  const areas = new Map();
-  for (const center of centers) {
-    const label = labelOf(center);
-    if (!areas.has(label)) areas.set(label, []);
-    areas.get(label).push(center);
-  }
-  const mean = (members, key) => members.reduce((sum, m) => sum + m[key], 0) / members.length;
-  return [...areas]
-    .filter(([label]) => words.every((word) => toSearchText(label).includes(` ${word}`)))
-    .sort(([, a], [, b]) => b.length - a.length)
-    .map(([label, members]) => ({ label, lat: mean(members, 'lat'), lng: mean(members, 'lng') }));
-}
+const postcodeLabel = (center) => joined([cityLabel(center), center.postcode], ' ');
 
-function toPlaces(words, centers, text) {
-  const cities = areasNamedBy(words, centers, cityLabel);
-  const postcodes = areasNamedBy(words, centers, (c) => joined([cityLabel(c), c.postcode], ' '));
+const inAlphabet = new Intl.Collator('en').compare;
+
+/** The `centers` under each label, placed at their middle. The largest group comes first. */
+const toAreas = (centers, labelOf) =>
+  groupBy(centers, labelOf)
+    .map((members) => ({ label: labelOf(members[0]), members, ...middleOf(members) }))
+    .sort((a, b) => b.members.length - a.members.length || (a.label < b.label ? -1 : 1));
+
+const areasNamedBy = (words, centers, labelOf) =>
+  toAreas(centers, labelOf).filter(({ label }) => {
+    const text = toSearchText(label);
+    return words.every((word) => text.includes(` ${word}`));
+  });
+
+function toAddresses(centers, houseNumber) {
   // A long street crosses a city, so the nearest house number comes first.
-  const doorsAway = ({ address }) => Math.abs(houseNumberOf(address) - houseNumberOf(text));
-  const addresses = centers
-    .sort(
-      (a, b) =>
-        (houseNumberOf(text) && doorsAway(a) - doorsAway(b)) || a.name.localeCompare(b.name),
-    )
+  const doorsAway = ({ address }) => Math.abs(houseNumberOf(address) - houseNumber);
+  return centers
+    .sort((a, b) => (houseNumber && doorsAway(a) - doorsAway(b)) || inAlphabet(a.name, b.name))
     .map(({ name, address, city, lat, lng }) => ({
       label: joined([name, address, city], ', '),
       name,
@@ -48,7 +46,12 @@ function toPlaces(words, centers, text) {
       lat,
       lng,
     }));
-  return [...(cities.length > 0 ? cities : postcodes), ...addresses];
+}
+
+function toPlaces(words, centers, text) {
+  const cities = areasNamedBy(words, centers, cityLabel);
+  const areas = cities.length > 0 ? cities : areasNamedBy(words, centers, postcodeLabel);
+  return [...areas, ...toAddresses(centers, houseNumberOf(text))];
 }
 
 /** Nobody's home is a center's address, so try its street, and then its postcode. */
@@ -63,25 +66,37 @@ function readings(text) {
 const phraseOf = (text) => ` ${wordsOf(text).map(shortForm).join(' ')} `;
 
 /** The cities that an address names after its street, those in a state that it names first. */
-async function citiesNamedIn(db, text) {
+function citiesNamedIn(atlas, text) {
   const phrase = phraseOf(text.replace(/^\d[^,]*,/, ''));
   const names = (part) => Number(phrase.includes(phraseOf(part)));
-  return (await findCities(db))
-    .filter(({ city }) => names(city))
-    .sort((a, b) => names(b.state) - names(a.state))
-    .map((city) => ({ ...city, label: cityLabel(city) }));
+  const inCities = atlas.filter(({ city }) => city);
+  return toAreas(inCities, cityLabel)
+    .filter(({ members }) => names(members[0].city))
+    .sort((a, b) => names(b.members[0].state) - names(a.members[0].state));
 }
 
 export async function searchPlaces({ db }, typed) {
+  const atlas = await readAtlas(db);
   const text = typed.trim();
-  for (const words of readings(text)) {
-    const centers = words.length > 0 ? await findCentersByWords(db, words) : [];
-    if (centers.length > 0) return toPlaces(words, centers, text);
+  for (const words of readings(text).filter((words) => words.length > 0)) {
+    const matches = hasWords(words);
+    const centers = atlas.filter(({ search_text }) => matches(search_text));
+    if (centers.length > 0) return toPlaces(words, centers.slice(0, MOST_MATCHES), text);
   }
-  return citiesNamedIn(db, text);
+  return citiesNamedIn(atlas, text);
 }
 
 export async function nearestCities({ db }, point) {
-  const cities = await findCitiesByNearness(db, unitVector(point), NEAREST_CITIES);
-  return cities.map((row) => ({ ...row, label: cityLabel({ city: row.town, state: row.state }) }));
+  const here = unitVector(point);
+  const nearer = (metres, center) => Math.min(metres, metresFrom(here, center));
+  // A center that names no city stands for itself.
+  const townLabel = ({ city, name, state }) => cityLabel({ city: city || name, state });
+  return toAreas(await readAtlas(db), townLabel)
+    .map(({ members, ...town }) => ({
+      centers: members.length,
+      metres: members.reduce(nearer, Infinity),
+      ...town,
+    }))
+    .sort((a, b) => a.metres - b.metres)
+    .slice(0, NEAREST_CITIES);
 }
