@@ -73,6 +73,11 @@ test('a statement that was skipped after another failed works the next time', as
   assert.deepEqual(await db.transaction((tx) => tx.get(COUNT)), { notes: 0 });
 });
 
+test('a parameter’s name can hold digits', async () => {
+  await db.run('INSERT INTO notes (word) VALUES (:last4)', { last4: '4242' });
+  assert.deepEqual(await stored(), ['4242']);
+});
+
 test('a transaction that has ended runs nothing more', async () => {
   const ended = await db.transaction(async (tx) => tx);
   await assert.rejects(ended.run(ADD, { word: 'a' }), /has ended/);

@@ -8,7 +8,7 @@ import { GATEWAY_TIMEOUT_MS } from '../../platform/gateway/index.js';
 import { lockParent } from '../accounts/parentLock.js';
 import { readBookingFacts } from '../bookings/holds.js';
 import { presentBooking } from '../bookings/present.js';
-import { findBooking, findCheckout, updateBooking } from '../bookings/queries.js';
+import { findBooking, findCheckout } from '../bookings/queries.js';
 import { getOwnBooking } from '../bookings/service.js';
 import { cardFor } from './cards.js';
 import { findPayment, insertPayment, updatePayment } from './queries.js';
@@ -70,10 +70,7 @@ const beginAttempt = (ctx, known, card, expectedCents) =>
       answer_due_at: now + GATEWAY_TIMEOUT_MS,
       created_at: now,
     };
-    await Promise.all([
-      insertPayment(db, payment),
-      ...held.map(({ id }) => updateBooking(db, id, { payment_ref: payment.ref })),
-    ]);
+    insertPayment(db, payment, held);
     return {
       payment,
       lines: held.map((line) => ({ booking_id: line.id, price_cents: line.price_cents })),

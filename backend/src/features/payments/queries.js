@@ -1,6 +1,17 @@
-import { table } from '../../platform/database/index.js';
+import { insertSql, table } from '../../platform/database/index.js';
 
-export const insertPayment = (db, payment) => db.run(table('payments').insert(payment));
+const INSERT_PAYMENT = insertSql('payments', [
+  ...['ref', 'checkout_id', 'parent_id', 'center_id', 'status', 'brand', 'last4'],
+  ...['token_to_save', 'answer_due_at', 'created_at'],
+]);
+
+const ATTACH_PAYMENT = 'UPDATE bookings SET payment_ref = :ref WHERE id = :id';
+
+/** Stores a payment as the latest attempt for these bookings, as the transaction commits. */
+export function insertPayment(db, payment, bookings) {
+  db.runLast(INSERT_PAYMENT, payment);
+  for (const { id } of bookings) db.runLast(ATTACH_PAYMENT, { id, ref: payment.ref });
+}
 
 export const findPayment = (db, ref) => db.get('SELECT * FROM payments WHERE ref = :ref', { ref });
 

@@ -32,7 +32,7 @@ class QueryBatch extends pg.Query {
   #rows = [];
 
   constructor(statements, callback) {
-    super({ callback });
+    super('', callback);
     this.statements = statements;
   }
 

@@ -23,7 +23,7 @@ const parsed = new Map();
 function parse(sql) {
   if (!parsed.has(sql)) {
     const names = [];
-    const text = sql.replace(/(?<![\w:']):([a-z_]+)/gi, (_, name) => names.push(name) && '?');
+    const text = sql.replace(/(?<![\w:']):([a-z_]\w*)/gi, (_, name) => names.push(name) && '?');
     parsed.set(sql, { text, names, writes: WRITES.test(text) });
   }
   return parsed.get(sql);
