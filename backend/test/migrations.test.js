@@ -32,3 +32,9 @@ test('centers stored before there was an atlas are found in it', async (t) => {
     ['Quince House'],
   );
 });
+
+test('a database from a later release is refused, with the migration that is unknown', async (t) => {
+  const { config, log, db } = (await worldFor(t)).ctx;
+  await db.run("INSERT INTO knex_migrations (name, batch) VALUES ('999_later.js', 2)");
+  await assert.rejects(openDatabase(config, log), /999_later\.js/);
+});

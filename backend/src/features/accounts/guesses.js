@@ -38,4 +38,4 @@ export const rememberSignIn = ({ db, clock }, email, address) =>
   );
 
 export const forgetOldSignIns = ({ db, clock }) =>
-  db.run(table('familiar_sign_ins').where('expires_at', '<=', clock.now()).delete());
+  db.run('DELETE FROM familiar_sign_ins WHERE expires_at <= :now', { now: clock.now() });

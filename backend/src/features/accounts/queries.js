@@ -24,6 +24,9 @@ export const findCaller = (db, token_hash, now) =>
 export const deleteSessions = (db, matching) =>
   db.all(table('sessions').where(matching).delete().returning('token_hash'));
 
+export const deleteExpiredSessions = (db, now) =>
+  db.all('DELETE FROM sessions WHERE expires_at <= :now RETURNING token_hash', { now });
+
 export const insertInvite = (db, invite) => db.run(table('invites').insert(invite));
 
 /** Deleting is the claim, so that a code is used once. */

@@ -2,7 +2,7 @@ import { DAY_MS } from '#rules/calendar';
 import { unauthorized } from '../../platform/errors.js';
 import { audiences } from '../../platform/realtime/audiences.js';
 import { digest, randomToken } from '../../platform/secrets.js';
-import { deleteSessions, findCaller, insertSession } from './queries.js';
+import { deleteExpiredSessions, deleteSessions, findCaller, insertSession } from './queries.js';
 
 const SESSION_MS = 60 * DAY_MS;
 
@@ -26,12 +26,15 @@ export async function authenticate({ db, clock }, token) {
   return caller;
 }
 
-/** Ends the sessions that a Knex `where` argument matches, and closes their sockets. */
-export async function endSessions({ db, realtime }, matching) {
-  for (const { token_hash } of await deleteSessions(db, matching)) {
+async function closeSockets({ db, realtime }, sessions) {
+  for (const { token_hash } of sessions) {
     await db.afterCommit(() => realtime.disconnect(audiences.session(token_hash)));
   }
 }
 
-export const endExpiredSessions = (ctx) =>
-  endSessions(ctx, (session) => session.where('expires_at', '<=', ctx.clock.now()));
+/** Ends the sessions that a Knex `where` argument matches, and closes their sockets. */
+export const endSessions = async (ctx, matching) =>
+  closeSockets(ctx, await deleteSessions(ctx.db, matching));
+
+export const endExpiredSessions = async (ctx) =>
+  closeSockets(ctx, await deleteExpiredSessions(ctx.db, ctx.clock.now()));

@@ -18,8 +18,12 @@ export const findPayment = (db, ref) => db.get('SELECT * FROM payments WHERE ref
 export const updatePayment = (db, ref, changes) =>
   db.run(table('payments').where({ ref }).update(changes));
 
-export const findPendingPayments = (db, matching = {}) =>
-  db.all(table('payments').whereRaw("status = 'pending'").where(matching).orderBy('created_at'));
+const PENDING = "SELECT * FROM payments WHERE status = 'pending'";
+
+export const findPendingPayments = (db) => db.all(`${PENDING} ORDER BY created_at`);
+
+export const findPendingPaymentsOf = (db, parent_id) =>
+  db.all(`${PENDING} AND parent_id = :parent_id ORDER BY created_at`, { parent_id });
 
 /** A live booking of the same room or child that was made after a hold had run out. */
 export const findSuccessor = (db, hold) =>

@@ -1,5 +1,5 @@
 import pTimeout from 'p-timeout';
-import { findPendingPayments } from './queries.js';
+import { findPendingPayments, findPendingPaymentsOf } from './queries.js';
 import { settle } from './settling.js';
 
 // A slow gateway must not keep a parent from their bookings.
@@ -22,7 +22,7 @@ const reconcileAll = (ctx, payments) =>
   Promise.all(payments.map((payment) => reconcile(ctx, payment)));
 
 export async function reconcileForRead(ctx, parentId) {
-  const payments = await findPendingPayments(ctx.db, { parent_id: parentId });
+  const payments = await findPendingPaymentsOf(ctx.db, parentId);
   await pTimeout(reconcileAll(ctx, payments), { milliseconds: READ_WAIT_MS, message: false });
 }
 

@@ -1,20 +1,7 @@
-import { fileURLToPath } from 'node:url';
+import { bringUpToDate } from './migrations.js';
 import { queryMethods, toStatement } from './statements.js';
 
 export { insertSql, table } from './statements.js';
-
-const MIGRATIONS = fileURLToPath(new URL('../../../migrations', import.meta.url));
-
-async function runMigrations(migrator, lockSql) {
-  try {
-    await migrator.transaction(async (transaction) => {
-      await transaction.raw(lockSql);
-      await transaction.migrate.latest({ directory: MIGRATIONS });
-    });
-  } finally {
-    await migrator.destroy();
-  }
-}
 
 /** Only the driver that is used is loaded. */
 async function openEngine({ databaseUrl, sqliteFile, queryTimeoutMs }, log) {
@@ -67,7 +54,10 @@ async function runTransaction(work, execute, { lockClause }) {
 /** Opens PostgreSQL if a URL is set, or else SQLite, and brings the schema up to date. */
 export async function openDatabase(config, log) {
   const engine = await openEngine(config, log);
-  await engine.migrate(runMigrations);
+  await bringUpToDate(engine).catch(async (error) => {
+    await engine.close();
+    throw error;
+  });
 
   const methods = queryMethods(engine.execute);
   return {

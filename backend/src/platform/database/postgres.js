@@ -1,6 +1,6 @@
-import knex from 'knex';
 import pg from 'pg';
 import { inBatches } from './batches.js';
+import { knex } from './knex.js';
 import { createBatchRunner } from './queryBatch.js';
 
 const MIGRATION_LOCK = 2027_0106;

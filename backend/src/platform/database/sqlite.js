@@ -3,8 +3,8 @@ import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Mutex } from 'async-mutex';
 import Sqlite from 'better-sqlite3';
-import knex from 'knex';
 import { inBatches } from './batches.js';
+import { knex } from './knex.js';
 
 export const IN_MEMORY = ':memory:';
 
@@ -64,6 +64,7 @@ export async function openSqlite(file, waitMs = BUSY_WAIT_MS) {
   connection.pragma('foreign_keys = ON');
   connection.pragma('secure_delete = ON');
   connection.pragma('temp_store = MEMORY');
+  connection.pragma('busy_timeout = 0');
 
   const turns = new Mutex();
   const inTurn = (work) => whenNotBusy(() => turns.runExclusive(work));
@@ -137,6 +138,7 @@ export async function openSqlite(file, waitMs = BUSY_WAIT_MS) {
       migrator.client.acquireRawConnection = async () => connection;
       migrator.client.destroyRawConnection = async () => {};
       // A first statement that writes takes the write lock, so a second process waits.
+      connection.pragma(`busy_timeout = ${BUSY_WAIT_MS}`);
       await runMigrations(migrator, 'PRAGMA user_version = 1');
       connection.pragma('busy_timeout = 0');
     },

@@ -1,10 +1,10 @@
-import knex from 'knex';
+import { knex } from './knex.js';
 
 // Never connected: it only writes SQL, in a dialect that both engines run.
-const builder = knex({ client: 'pg', useNullAsDefault: true });
+let builder;
 
 /** Starts a Knex query, to be run by `db.all`, `db.get` or `db.run`. */
-export const table = (name) => builder(name);
+export const table = (name) => (builder ??= knex({ client: 'pg', useNullAsDefault: true }))(name);
 
 const WRITES = /^\s*(INSERT|UPDATE|DELETE)\b/i;
 
