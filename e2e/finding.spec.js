@@ -161,3 +161,22 @@ test('a center’s name stays text on the map', async ({ world, open }) => {
   const page = await open(await world.addFamily(), near(center));
   await expect(button(page, /^Pin: /)).toContainText('<img src=x>Tots');
 });
+
+test('a long list stays as it was behind a center’s page, out of the keyboard’s reach', async ({
+  world,
+  open,
+}) => {
+  const centers = [];
+  for (let index = 0; index < 40; index++) {
+    const lng = -76.98 + index * 0.004;
+    centers.push(await world.addCenter({ name: `Center ${index} House`, lng }));
+  }
+  const page = await open(await world.addFamily(), near(centers[0]));
+  await centerRow(page, centers[0]).click();
+  await expect(page.getByText('Rooms and prices')).toBeVisible();
+
+  expect(await page.getByText(' mi · ').count()).toBeLessThan(centers.length / 2);
+  await expect(page.getByText(' mi · ').first()).toBeHidden();
+  await page.getByLabel('Back').click();
+  await expect(centerRow(page, centers[0])).toBeInViewport();
+});

@@ -13,6 +13,7 @@ const SOURCES = [
   'frontend/public',
   'frontend/assets',
   'frontend/app.config.js',
+  'frontend/metro.config.js',
   'package-lock.json',
 ];
 // Written last, so that its date also says that the build finished.

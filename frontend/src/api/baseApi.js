@@ -38,6 +38,9 @@ export const baseApi = createApi({
 export const injectApi = (tagTypes, endpoints) =>
   baseApi.enhanceEndpoints({ addTagTypes: tagTypes }).injectEndpoints({ endpoints });
 
+/** A query hook's options for a screen that need not redraw each time another one refetches. */
+export const ANSWER_ONLY = { selectFromResult: ({ data, isLoading }) => ({ data, isLoading }) };
+
 /** `transformResponse` for a list that fits one page. */
 export const itemsOf = (page) => page.items;
 

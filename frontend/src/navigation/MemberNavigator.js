@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useLiveInbox } from '../features/messages/hooks/useLiveInbox';
 import { ConversationScreen } from '../features/messages/screens/ConversationScreen';
 import { ThreadsScreen } from '../features/messages/screens/ThreadsScreen';
@@ -28,13 +29,20 @@ const badgeOf = (unread) =>
 
 /** A role's own tabs and screens, and after them what every signed-in person has. */
 export function MemberNavigator({ tabs, screens }) {
-  const messagesTab = { ...MESSAGES_TAB, ...badgeOf(useLiveInbox()) };
-  return (
-    <>
+  const unread = useLiveInbox();
+  // Memoized, or each change to a booking would redraw every open screen.
+  const navigator = useMemo(
+    () => (
       <RoleNavigator
-        tabs={[...tabs, messagesTab, SETTINGS_TAB]}
+        tabs={[...tabs, { ...MESSAGES_TAB, ...badgeOf(unread) }, SETTINGS_TAB]}
         screens={[...screens, ...SCREENS]}
       />
+    ),
+    [tabs, screens, unread],
+  );
+  return (
+    <>
+      {navigator}
       <NoticeBanner />
     </>
   );

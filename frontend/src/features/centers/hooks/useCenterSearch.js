@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import { ANSWER_ONLY } from '../../../api/baseApi';
 import { useLoadedRows } from '../../../common/components/CardList';
 import { phoneDate } from '../../../common/utils/words';
 import { useChildrenQuery } from '../../children/api/childrenApi';
@@ -30,7 +31,7 @@ export function useCenterSearch() {
   const place = useSelector(selectPlace);
   const sort = useSelector(selectSort);
   const kept = useSelector(selectChoice);
-  const { data: family, isLoading } = useChildrenQuery();
+  const { data: family, isLoading } = useChildrenQuery(undefined, ANSWER_ONLY);
   const [centers, setCenters] = useState({ today: null, heardAt: 0 });
   const [deniedAt, setDeniedAt] = useState();
   useDeviceStart();

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { WEEKDAYS } from '#rules/calendar';
+import { ANSWER_ONLY } from '../../../api/baseApi';
 import { ActionButton } from '../../../common/components/ActionButton';
 import { AppText } from '../../../common/components/AppText';
 import { Card } from '../../../common/components/Card';
@@ -29,7 +30,7 @@ function closedDays({ closed_weekdays }) {
 export function CenterDetailScreen({ navigation, route }) {
   const { centerId } = route.params;
   const query = useCenterQuery(centerId);
-  const { data: family = [] } = useChildrenQuery();
+  const { data: family = [] } = useChildrenQuery(undefined, ANSWER_ONLY);
   const choice = useSelector(selectChoice);
   const isOnline = useIsOnline();
   const center = query.data;
