@@ -5,7 +5,7 @@ import { compact } from '../../platform/heap.js';
 
 const REVISION = 'SELECT SUM(part) AS revision FROM atlas_revision';
 
-// About 400 bytes each.
+// About 500 bytes each.
 const ENTRIES = `
   SELECT id, name, address, city, state, postcode, search_text, lat, lng, closed_weekdays,
     closed_dates
